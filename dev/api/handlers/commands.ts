@@ -1,0 +1,100 @@
+import {
+  isBluetoothOnly,
+  isLiveDeadline,
+  needsKey,
+  type CheckedInputOf,
+  type Command,
+  type CommandError,
+} from '@fobless/protocol';
+import type {Backend, Handlers} from '../backend';
+import {asStatus} from '../lookups';
+import {proofFault} from '../proofs';
+import type {VehicleRow} from '../tables';
+
+type Request = CheckedInputOf<'sendCommand'>;
+type Outcome = Pick<Command, 'status' | 'ackAt' | 'error'>;
+
+const failed = (error: CommandError): Outcome => ({
+  status: 'failed',
+  ackAt: null,
+  error,
+});
+
+function faultOf(
+  backend: Backend,
+  vehicle: VehicleRow,
+  {id, type, expiresAt, proof}: Request,
+): CommandError | null {
+  if (isBluetoothOnly(type)) {
+    return 'bluetooth_only';
+  }
+  if (!isLiveDeadline(expiresAt, backend.clock.now())) {
+    return 'expired';
+  }
+  if (!proof) {
+    return needsKey(type) ? 'key_required' : null;
+  }
+  return (
+    proofFault(backend, vehicle, `${type}/${id}`, {...proof, expiresAt}) &&
+    'key_not_recognised'
+  );
+}
+
+async function carryOut(
+  backend: Backend,
+  vehicle: VehicleRow,
+  request: Request,
+): Promise<Outcome> {
+  const {clock, commandMode, onlineUnits} = backend;
+  const {id, type, expiresAt, proof} = request;
+  const unit = onlineUnits.get(vehicle.facts.unitSerial);
+  const fault =
+    commandMode.get() === 'refuse'
+      ? 'rejected'
+      : faultOf(backend, vehicle, request);
+  if (fault || !unit) {
+    return failed(fault ?? 'car_offline');
+  }
+  return new Promise<Outcome>(resolve => {
+    const cancelTimeout = clock.after(expiresAt - clock.now(), () =>
+      resolve({status: 'timeout', ackAt: null, error: null}),
+    );
+    unit.awaitedResults.set(id, refusal => {
+      cancelTimeout();
+      resolve(
+        refusal
+          ? failed(refusal)
+          : {status: 'acked', ackAt: clock.now(), error: null},
+      );
+    });
+    if (commandMode.get() === 'normal') {
+      unit.send({
+        type: 'command',
+        commandId: id,
+        cmd: type,
+        keyId: proof?.keyId ?? null,
+        deadlineUptimeMs: expiresAt - unit.startedAt,
+      });
+    }
+  }).finally(() => unit.awaitedResults.delete(id));
+}
+
+export const commandHandlers = {
+  async sendCommand(backend, request, {vehicle}) {
+    const {id, vehicleId, type} = request;
+    const name = `${vehicleId}/${id}`;
+    const createdAt = backend.clock.now();
+    const command =
+      backend.commands.get(name) ??
+      carryOut(backend, vehicle, request).then((outcome): Command => ({
+        id,
+        vehicleId,
+        type,
+        channel: 'cloud',
+        createdAt,
+        ...outcome,
+      }));
+    backend.commands.set(name, command);
+    return {command: await command, status: asStatus(backend, vehicle)};
+  },
+} satisfies Partial<Handlers>;
