@@ -1,0 +1,27 @@
+import type {Vehicle, VehicleState} from '@fobless/protocol';
+import {shallowEqual} from 'react-redux';
+import {selectCar, selectCloudLink} from '../store/cars/selectors';
+import {useAppSelector} from './useStore';
+
+/** A moving car reports every second, so pick only what is shown. */
+export const useCarState = <Picked>(
+  vehicleId: string,
+  pick: (state: VehicleState | null) => Picked,
+): Picked =>
+  useAppSelector(
+    state => pick(selectCar(state, vehicleId).state),
+    shallowEqual,
+  );
+
+export const useCarLink = (vehicleId: string) =>
+  useAppSelector(state => selectCar(state, vehicleId).link);
+
+export const useKeyStatus = (vehicleId: string) =>
+  useAppSelector(state => selectCar(state, vehicleId).key);
+
+export const useCloudLink = (vehicleId: string) =>
+  useAppSelector(state => selectCloudLink(state, vehicleId));
+
+/** Whether the unit has yet to report the vehicle's latest configuration. */
+export const useWaitingForCar = ({id, configVersion}: Vehicle): boolean =>
+  useCarState(id, state => !state || state.configVersion < configVersion);

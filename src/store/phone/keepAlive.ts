@@ -1,0 +1,55 @@
+import type {Stop} from '@fobless/protocol';
+import {selectCar} from '../cars/selectors';
+import {follow} from '../follow';
+import type {State} from '../slices';
+import type {AppContext, AppStore} from '../types';
+
+/** Null until the keys are read: stopping then would end a start after a reboot. */
+function selectWanted(state: State): boolean | null {
+  const {bluetooth, background} = state.phone.permissions;
+  if (bluetooth !== 'granted' || background !== 'granted') {
+    return false;
+  }
+  const keys = state.vehicles.all.map(({id}) => selectCar(state, id).key);
+  if (keys.includes('held') || keys.includes('not_recognised')) {
+    return true;
+  }
+  return keys.includes('unread') ? null : false;
+}
+
+/** Keeps the app running out of sight for as long as this phone is a key. */
+export function keepAlive(store: AppStore, {services, i18n}: AppContext): Stop {
+  const {background, crashes} = services;
+
+  function startUntilAllowed(): Stop {
+    let due = true;
+    let tried = false;
+    return follow(
+      store,
+      state => state.phone.foreground,
+      foreground => {
+        // Android may refuse a start from the background, and allow it on screen.
+        if (due && (foreground || !tried)) {
+          due = false;
+          tried = true;
+          background
+            .start({
+              title: i18n.t('notices.running.title'),
+              text: i18n.t('notices.running.text'),
+            })
+            .catch(error => {
+              due = true;
+              crashes.capture(error);
+            });
+        }
+      },
+    );
+  }
+
+  return follow(store, selectWanted, wanted => {
+    if (wanted === false) {
+      background.stop().catch(error => crashes.capture(error));
+    }
+    return wanted ? startUntilAllowed() : undefined;
+  });
+}
