@@ -1,0 +1,44 @@
+import {setImmediate as nextTurn} from 'node:timers/promises';
+
+interface Waiter<Item, Result> {
+  item: Item;
+  resolve(result: Result): void;
+  reject(error: unknown): void;
+}
+
+const MAX_BATCH = 500;
+
+/**
+ * Runs one batch at a time, of whatever came in meanwhile, so that a crowd
+ * costs a few queries and one connection. Each caller gets its batch's result.
+ */
+export class Batcher<Item, Result = void> {
+  private readonly waiting: Waiter<Item, Result>[] = [];
+  private running: Promise<void> | null = null;
+
+  constructor(private readonly run: (items: Item[]) => Promise<Result>) {}
+
+  add(item: Item): Promise<Result> {
+    this.running ??= nextTurn().then(() => this.drain());
+    return new Promise((resolve, reject) =>
+      this.waiting.push({item, resolve, reject}),
+    );
+  }
+
+  async idle(): Promise<void> {
+    await this.running;
+  }
+
+  private async drain() {
+    while (this.waiting.length > 0) {
+      const batch = this.waiting.splice(0, MAX_BATCH);
+      try {
+        const result = await this.run(batch.map(({item}) => item));
+        batch.forEach(({resolve}) => resolve(result));
+      } catch (error) {
+        batch.forEach(({reject}) => reject(error));
+      }
+    }
+    this.running = null;
+  }
+}
