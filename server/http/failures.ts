@@ -1,0 +1,43 @@
+import {ApiError} from '@fobless/protocol';
+import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
+import {isOutage} from '../database/faults';
+
+export const MAX_BODY_BYTES = 64 * 1024;
+
+function toApiError(error: FastifyError | ApiError): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  const [fault] = error.validation ?? [];
+  if (fault) {
+    return new ApiError('invalid_input', {
+      message: fault.message,
+      field: fault.instancePath.split('/')[1] || undefined,
+    });
+  }
+  if (error.statusCode === 413) {
+    return new ApiError('too_large', {
+      message: `A request holds at most ${MAX_BODY_BYTES / 1024} KB.`,
+    });
+  }
+  if (error.statusCode && error.statusCode < 500) {
+    return new ApiError('invalid_input', {message: error.message});
+  }
+  return new ApiError(isOutage(error) ? 'unreachable' : 'internal');
+}
+
+/** Answers any error in the `ApiFailure` shape. */
+export function sendFailure(
+  error: FastifyError | ApiError,
+  request: FastifyRequest,
+  reply: FastifyReply,
+) {
+  const {status, failure} = toApiError(error);
+  if (status >= 500) {
+    request.log.error({err: error}, 'request failed');
+  }
+  if (failure.retryAfterS !== undefined) {
+    reply.header('retry-after', failure.retryAfterS);
+  }
+  reply.status(status).send(failure);
+}

@@ -1,0 +1,12 @@
+export {createAccount} from './accounts/accounts';
+export {expireSessions} from './accounts/phones';
+export {findSession} from './accounts/sessions';
+export {closeContext, openContext, type Context} from './context';
+export {migrate} from './database/migrate';
+export {OperatorError} from './OperatorError';
+export {startServer, type Server} from './server';
+export {readSettings, type Settings} from './settings/settings';
+export {addUnits} from './units/addUnits';
+export type {FactoryUnit} from './units/factorySecrets';
+export {mintUnits} from './units/mintUnits';
+export {freeUnit} from './vehicles/unpair';

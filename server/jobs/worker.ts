@@ -1,0 +1,69 @@
+import {setTimeout as sleep} from 'node:timers/promises';
+import {parseCronItems, run, type RunnerOptions} from 'graphile-worker';
+import type {Context} from '../context';
+import {createPool} from '../database/database';
+import type {Job} from './job';
+import {queueLogger} from './queueLogger';
+
+const CONCURRENT_JOBS = 4;
+const RESTART_DELAY_MS = 2000;
+
+const optionsFor = (context: Context, jobs: Job[]): RunnerOptions => ({
+  logger: queueLogger(context.log),
+  concurrency: CONCURRENT_JOBS,
+  noHandleSignals: true,
+  // Only batched results are written again after a lost connection.
+  preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+  taskList: Object.fromEntries(
+    jobs.map(job => [
+      job.name,
+      (payload: unknown) => job.run(job.payload.parse(payload), context),
+    ]),
+  ),
+  parsedCronItems: parseCronItems(
+    jobs.flatMap(({name, cron}) =>
+      cron
+        ? {task: name, match: cron, options: {backfillPeriod: 0, jobKey: name}}
+        : [],
+    ),
+  ),
+});
+
+/** Runs jobs until the function that it gives is called. */
+export function startWorker(
+  context: Context,
+  jobs: Job[],
+): () => Promise<void> {
+  const {settings, log} = context;
+  // Its own connections, because the queue holds one for good to listen on.
+  const pgPool = createPool(settings.databaseUrl, CONCURRENT_JOBS, log);
+  const stopping = new AbortController();
+  const {signal} = stopping;
+
+  async function runUntilItEnds() {
+    const runner = await run({...optionsFor(context, jobs), pgPool});
+    const stop = () => runner.stop().catch(err => log.debug({err}));
+    if (signal.aborted) {
+      await stop();
+    }
+    signal.addEventListener('abort', stop);
+    await runner.promise.finally(() =>
+      signal.removeEventListener('abort', stop),
+    );
+  }
+
+  // The queue gives up during a long database outage, so it is started again.
+  async function keepRunning() {
+    while (!signal.aborted) {
+      await runUntilItEnds().catch(err => log.warn({err}, 'job queue stopped'));
+      await sleep(RESTART_DELAY_MS, null, {signal}).catch(() => {});
+    }
+  }
+
+  const ended = keepRunning();
+  return async () => {
+    stopping.abort();
+    await ended;
+    await pgPool.end();
+  };
+}
