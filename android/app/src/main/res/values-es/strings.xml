@@ -1,0 +1,3 @@
+<resources>
+    <string name="key_starting">Iniciando la llave del teléfono</string>
+</resources>
