@@ -15,12 +15,10 @@ const layers = [
 const shipped = ['index.js', 'src', 'platform', 'protocol', 'unit', 'server'];
 
 const zones = [
-  ...layers
-    .slice(1)
-    .map((target, above) => ({
-      target,
-      from: layers.slice(0, above + 1).flat(),
-    })),
+  ...layers.slice(1).map((target, above) => ({
+    target,
+    from: layers.slice(0, above + 1).flat(),
+  })),
   {target: shipped, from: ['dev', 'test', 'bench', 'scripts']},
   {target: 'src', from: ['platform', 'server', 'unit']},
   {target: 'platform', from: ['server', 'unit', ...layers.slice(0, -1).flat()]},
@@ -48,7 +46,13 @@ module.exports = [
   },
   {
     files: ['**/*.{ts,tsx}'],
-    rules: {'@typescript-eslint/no-explicit-any': 'error'},
+    rules: {
+      '@typescript-eslint/no-explicit-any': 'error',
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+      ],
+    },
   },
   {
     // The phone may wake the key with no screen.

@@ -1,4 +1,5 @@
 export * from './primitives';
+export * from './Timer';
 export * from './bytes';
 export * from './model/account';
 export * from './model/command';

@@ -33,10 +33,11 @@ const cmd = oneOf(['unlock_auto', ...commandTypeSchema.options]);
 export type FrameCommand = ValueOf<typeof cmd>;
 
 /**
- * Where a phone takes itself to be. `unsure` leaves the unit's view as it was,
+ * Where a phone takes itself to be. Only `here` keeps the car open, and each
+ * step down from it is a departure. `unsure` leaves the unit's view as it was,
  * and `off` says that this phone takes no part in passive entry.
  */
-const whereabouts = oneOf(['off', 'unsure', 'here', 'gone']);
+const whereabouts = oneOf(['off', 'unsure', 'gone', 'around', 'here']);
 export type Whereabouts = ValueOf<typeof whereabouts>;
 
 const LAYOUTS = {

@@ -1,0 +1,77 @@
+import {distanceM} from '@fobless/protocol';
+import type {GpsFix} from '../Hardware';
+
+/** A fix and the uptime at which it came. */
+export interface TimedFix extends GpsFix {
+  at: number;
+}
+
+export const TOP_SPEED_KMH = 320;
+const WORST_HDOP = 10;
+/** How far two honest fixes of one place may lie apart. */
+const SCATTER_M = 45;
+/** Over so short a time, a car cannot have gone much faster than the receiver says. */
+const SPEED_TRUST_MS = 3000;
+/** After so long a silence nearly anywhere is in reach, so one fix is not enough. */
+const LOST_MS = 60_000;
+/** So many agreeing fixes outvote a track from which they cannot be reached. */
+const FIXES_TO_OVERRULE = 10;
+
+/** Receivers without a solution send zeros. A true zero is a line a centimetre wide. */
+export const isSound = ({lat, lon, speedKmh, hdop}: GpsFix): boolean =>
+  Math.abs(lat) <= 90 &&
+  Math.abs(lon) <= 180 &&
+  lat !== 0 &&
+  lon !== 0 &&
+  (hdop ?? 0) <= WORST_HDOP &&
+  (speedKmh === null || (speedKmh >= 0 && speedKmh <= TOP_SPEED_KMH));
+
+function inReach(from: TimedFix, to: TimedFix): boolean {
+  const ms = to.at - from.at;
+  const kmh =
+    ms < SPEED_TRUST_MS && from.speedKmh !== null && to.speedKmh !== null
+      ? 1.2 * Math.max(from.speedKmh, to.speedKmh)
+      : TOP_SPEED_KMH;
+  return distanceM(from, to) <= SCATTER_M + (kmh * ms) / 3600;
+}
+
+export interface Believed {
+  fixes: TimedFix[];
+  /** The track before these was wrong, so the way from it was never driven. */
+  overruled: boolean;
+}
+
+const NONE: Believed = {fixes: [], overruled: false};
+
+/** Lets through only the fixes that a car could have produced. */
+export class FixFilter {
+  private last: TimedFix | null = null;
+  /** Fixes that agree with each other and are not yet believed. */
+  private doubted: TimedFix[] = [];
+
+  add(fix: TimedFix): Believed {
+    if (!isSound(fix)) {
+      return NONE;
+    }
+    const {last} = this;
+    const previous = this.doubted.at(-1);
+    const reachable = last === null || inReach(last, fix);
+    if (last && reachable && fix.at - last.at < LOST_MS) {
+      return this.believe([fix], false);
+    }
+    this.doubted =
+      previous && inReach(previous, fix) ? [...this.doubted, fix] : [fix];
+    const [first = fix] = this.doubted;
+    const overruled = last !== null && !inReach(last, first);
+    const needed = overruled && !reachable ? FIXES_TO_OVERRULE : 2;
+    return this.doubted.length >= needed
+      ? this.believe(this.doubted, overruled)
+      : NONE;
+  }
+
+  private believe(fixes: TimedFix[], overruled: boolean): Believed {
+    this.last = fixes.at(-1) ?? null;
+    this.doubted = [];
+    return {fixes, overruled};
+  }
+}

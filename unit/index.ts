@@ -1,0 +1,2 @@
+export * from './Hardware';
+export {startUnit} from './startUnit';
