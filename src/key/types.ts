@@ -54,3 +54,9 @@ export type KeyReport =
   | {kind: 'cloudStatus'; status: CloudStatus}
   /** The phone has left a car that was unlocked with the ignition off. The unit should now lock it. */
   | {kind: 'left'; vehicleId: string};
+
+/** One reading, for a live meter. `average` is what the thresholds are held against. */
+export interface Signal {
+  rssi: number;
+  average: number | null;
+}
