@@ -10,10 +10,8 @@ export function moveCamera(map: MapLibre, camera: MapCamera): void {
     map.setPadding(NO_PADDING);
     const bounds = [frame.southWest, frame.northEast] as const;
     map.fitBounds([...bounds], {padding, duration, linear: true});
-  } else if (frame.zoom === undefined) {
+  } else {
     // Following a car is a chain of moves, which an even pace joins up.
     map.easeTo({...frame, padding, duration, easing: share => share});
-  } else {
-    map.easeTo({...frame, padding, duration});
   }
 }

@@ -1,0 +1,21 @@
+import {useTranslation} from 'react-i18next';
+import {useCloudLink} from '../../hooks/useCarState';
+import {EmptyState} from '../EmptyState';
+import {SkeletonList} from '../SkeletonList';
+
+/** Says why a car has no position to show. */
+export function NoPosition({vehicleId}: {vehicleId: string}) {
+  const {t} = useTranslation();
+  const link = useCloudLink(vehicleId);
+  if (link === 'connecting') {
+    return <SkeletonList rows={2} height={180} />;
+  }
+  const offline = link === 'no_connection' || link === 'session_expired';
+  return (
+    <EmptyState
+      icon={offline ? 'cloud-off-outline' : 'map-marker-question-outline'}
+      title={t('map.noPosition.title')}
+      body={t(offline ? 'map.noPosition.offline' : 'map.noPosition.body')}
+    />
+  );
+}

@@ -1,0 +1,32 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useState} from 'react';
+import type {PhonePosition} from '../services/PhoneLocation';
+import {usePermissions} from './usePermissions';
+import {useServices} from './useServices';
+import {useAppSelector} from './useStore';
+
+export type PhoneWhereabouts =
+  | {status: 'found'; position: PhonePosition}
+  | {status: 'no_permission' | 'locating' | 'failed'; position?: undefined};
+
+/** The phone's position. GPS runs only while the calling screen is in view. */
+export function usePhonePosition(): PhoneWhereabouts {
+  const {location} = useServices();
+  const granted = usePermissions().statuses.location === 'granted';
+  const foreground = useAppSelector(state => state.phone.foreground);
+  const watching = useIsFocused() && foreground && granted;
+  const [phone, setPhone] = useState<PhoneWhereabouts>({status: 'locating'});
+
+  useEffect(() => {
+    if (!watching) {
+      return;
+    }
+    setPhone({status: 'locating'});
+    return location.watch(
+      position => setPhone({status: 'found', position}),
+      () => setPhone({status: 'failed'}),
+    );
+  }, [location, watching]);
+
+  return granted ? phone : {status: 'no_permission'};
+}

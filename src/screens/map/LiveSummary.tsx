@@ -1,0 +1,78 @@
+import {distanceM, type LatLon} from '@fobless/protocol';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Chip} from '../../components/Chip';
+import {Figures} from '../../components/map/Figures';
+import {NoStreets} from '../../components/map/NoStreets';
+import {
+  compassPoint,
+  headingOf,
+  type CarPosition,
+} from '../../components/map/position';
+import {PositionBadge} from '../../components/map/PositionBadge';
+import {useFreshness} from '../../components/map/useFreshness';
+import {Text} from '../../components/Text';
+import {useCarState, useCloudLink} from '../../hooks/useCarState';
+import {useFormat} from '../../hooks/useFormat';
+import {useVehicle} from '../../hooks/useVehicle';
+import {space} from '../../theme';
+
+interface Props {
+  car: CarPosition;
+  phone?: LatLon;
+  tiles: boolean;
+}
+
+export function LiveSummary({car, phone, tiles}: Props) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {id, nickname} = useVehicle();
+  const link = useCloudLink(id);
+  const heading = useCarState(id, headingOf);
+  const {current} = useFreshness(id, car);
+  return (
+    <>
+      <View style={styles.lead}>
+        <Text variant="title" role="heading" numberOfLines={1}>
+          {nickname}
+        </Text>
+        <View style={styles.chips}>
+          <PositionBadge vehicleId={id} position={car} tiles={tiles} />
+          <Chip
+            icon={
+              link === 'online' ? 'cloud-check-outline' : 'cloud-off-outline'
+            }
+            label={t(`map.link.${link}`)}
+          />
+        </View>
+        {!tiles && <NoStreets at={car} />}
+      </View>
+      <Figures
+        items={[
+          {
+            label: t(current ? 'map.speed' : 'map.lastSpeed'),
+            value: format.speed(car.speedKmh),
+          },
+          {
+            label: t('map.heading'),
+            value:
+              heading === null
+                ? t('map.parked')
+                : t(`map.compass.${compassPoint(heading)}`),
+          },
+          {
+            label: t('map.fromYou'),
+            value: phone
+              ? format.range(distanceM(phone, car))
+              : t('map.unknown'),
+          },
+        ]}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  lead: {gap: space.sm},
+  chips: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+});
