@@ -1,0 +1,54 @@
+import type {StackScreenProps} from '@react-navigation/stack';
+import {useTranslation} from 'react-i18next';
+import {Card} from '../../components/Card';
+import {EmptyState} from '../../components/EmptyState';
+import {LoadFailure} from '../../components/LoadFailure';
+import {Screen} from '../../components/Screen';
+import {SkeletonList} from '../../components/SkeletonList';
+import {useVehicle} from '../../hooks/useVehicle';
+import type {StackRoutes} from '../../navigation/routes';
+import {useTripPointsQuery, useTripQuery} from '../../store/api/tripApi';
+import {Playback} from './playback/Playback';
+import {TripSummary} from './TripSummary';
+
+export function PlaybackScreen({
+  route,
+}: StackScreenProps<StackRoutes, 'Playback'>) {
+  const {t} = useTranslation();
+  const {id: vehicleId, nickname} = useVehicle();
+  const {tripId} = route.params;
+  const tripQuery = useTripQuery({vehicleId, tripId});
+  const pointsQuery = useTripPointsQuery({vehicleId, tripId});
+  const trip = tripQuery.currentData;
+  const points = pointsQuery.currentData;
+  const error = tripQuery.error ?? pointsQuery.error;
+  const retry = () => Promise.all([tripQuery.refetch(), pointsQuery.refetch()]);
+
+  if (trip && points && points.length > 1) {
+    return <Playback key={tripId} trip={trip} points={points} />;
+  }
+  return (
+    <Screen title={t('playback.title')} subtitle={nickname}>
+      {trip && points ? (
+        <>
+          <Card>
+            <TripSummary trip={trip} />
+          </Card>
+          <EmptyState
+            icon="map-marker-off-outline"
+            title={t('playback.emptyTitle')}
+            body={t(
+              trip.endAt === null
+                ? 'playback.waitingBody'
+                : 'playback.emptyBody',
+            )}
+          />
+        </>
+      ) : error ? (
+        <LoadFailure error={error} onRetry={retry} />
+      ) : (
+        <SkeletonList rows={2} height={220} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type {Trip} from '@fobless/protocol';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {Figures} from '../../components/map/Figures';
+import {useFormat} from '../../hooks/useFormat';
+import {useNow} from '../../hooks/useNow';
+import {space} from '../../theme';
+import {TripEnds} from './TripEnds';
+
+function Totals({trip, until}: {trip: Trip; until: number}) {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (
+    <Figures
+      items={[
+        {label: t('trips.distance'), value: format.distance(trip.distanceKm)},
+        {
+          label: t('trips.duration'),
+          value: format.duration(Math.max(0, until - trip.startAt)),
+        },
+        {label: t('trips.topSpeed'), value: format.speed(trip.maxSpeedKmh)},
+      ]}
+    />
+  );
+}
+
+function TotalsSoFar({trip}: {trip: Trip}) {
+  return <Totals trip={trip} until={useNow(1000)} />;
+}
+
+export function TripSummary({trip}: {trip: Trip}) {
+  return (
+    <View style={styles.summary}>
+      <TripEnds trip={trip} />
+      {trip.endAt === null ? (
+        <TotalsSoFar trip={trip} />
+      ) : (
+        <Totals trip={trip} until={trip.endAt} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({summary: {gap: space.md}});
