@@ -1,0 +1,63 @@
+import {useRef, useState, type ReactNode, type RefObject} from 'react';
+import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
+import {space, useTheme} from '../theme';
+import {KeepInViewContext, useKeepInView} from './useKeepInView';
+
+export interface ScrollPageProps {
+  onRefresh?(): Promise<unknown>;
+  scrollRef?: RefObject<ScrollView | null>;
+  children?: ReactNode;
+}
+
+/** A screen's scrolling body. */
+export function ScrollPage({
+  onRefresh,
+  scrollRef,
+  bottomInset,
+  children,
+}: ScrollPageProps & {bottomInset: number}) {
+  const {colors} = useTheme();
+  const ownRef = useRef<ScrollView>(null);
+  const ref = scrollRef ?? ownRef;
+  const {contentRef, keepInView, scrollProps} = useKeepInView(ref);
+  const [refreshing, setRefreshing] = useState(false);
+
+  const refreshControl = onRefresh && (
+    <RefreshControl
+      refreshing={refreshing}
+      tintColor={colors.primary}
+      colors={[colors.primary]}
+      progressBackgroundColor={colors.card}
+      onRefresh={() => {
+        setRefreshing(true);
+        void onRefresh().finally(() => setRefreshing(false));
+      }}
+    />
+  );
+
+  return (
+    <ScrollView
+      {...scrollProps}
+      ref={ref}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.fill}
+      refreshControl={refreshControl}>
+      <View
+        ref={contentRef}
+        collapsable={false}
+        style={[styles.content, {paddingBottom: space.lg + bottomInset}]}>
+        <KeepInViewContext value={keepInView}>{children}</KeepInViewContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flexGrow: 1},
+  content: {
+    flexGrow: 1,
+    gap: space.lg,
+    paddingHorizontal: space.lg,
+    paddingTop: space.sm,
+  },
+});

@@ -1,0 +1,67 @@
+import {useEffect} from 'react';
+import {View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {makeStyles, space, type Tone} from '../../theme';
+import {Card} from '../Card';
+import {Icon, type IconName} from '../Icon';
+import {RowContent} from '../RowContent';
+import {SlideIn} from '../SlideIn';
+import {useAnnounce} from '../useAnnounce';
+import type {ToastMessage} from './useToast';
+
+interface Props extends ToastMessage {
+  tone: Tone;
+  onDone(): void;
+}
+
+const ICONS: Partial<Record<Tone, IconName>> = {
+  good: 'check-bold',
+  caution: 'alert',
+  danger: 'alert-circle',
+};
+
+export function Toast({text, detail, tone, icon, onPress, onDone}: Props) {
+  const styles = useStyles();
+  const {top} = useSafeAreaInsets();
+  const words = [text, detail].filter(Boolean).join('\n');
+  useAnnounce(words);
+
+  // Long enough to read, and to reach for when it leads somewhere.
+  const stayMs = (onPress ? 6000 : 2200) + 55 * words.length;
+  useEffect(() => {
+    const timer = setTimeout(onDone, stayMs);
+    return () => clearTimeout(timer);
+  }, [onDone, stayMs]);
+
+  const open =
+    onPress &&
+    (() => {
+      onDone();
+      onPress();
+    });
+
+  return (
+    <View
+      role={tone === 'danger' ? 'alert' : 'status'}
+      style={[styles.place, {top}, !onPress && styles.untouchable]}>
+      <SlideIn from={-top - 80}>
+        <Card onPress={open} style={styles.card}>
+          <RowContent
+            title={text}
+            detail={detail}
+            tone={tone}
+            icon={icon ?? ICONS[tone] ?? 'information'}>
+            {onPress && <Icon name="chevron-right" tone="neutral" />}
+          </RowContent>
+        </Card>
+      </SlideIn>
+    </View>
+  );
+}
+
+const useStyles = makeStyles(({shadow}) => ({
+  place: {position: 'absolute', left: space.md, right: space.md},
+  // The header's buttons under it keep working.
+  untouchable: {pointerEvents: 'none'},
+  card: {padding: 0, boxShadow: shadow},
+}));
