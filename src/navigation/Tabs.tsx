@@ -1,0 +1,26 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import {AlertsScreen} from '../screens/alerts/AlertsScreen';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {MapScreen} from '../screens/map/MapScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {TripsScreen} from '../screens/trips/TripsScreen';
+import type {TabRoutes} from './routes';
+import {TabBar} from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+const tabBar = (props: BottomTabBarProps) => <TabBar {...props} />;
+
+export function Tabs() {
+  return (
+    <Tab.Navigator tabBar={tabBar} screenOptions={{headerShown: false}}>
+      <Tab.Screen name="Home" component={HomeScreen} />
+      <Tab.Screen name="Map" component={MapScreen} />
+      <Tab.Screen name="Trips" component={TripsScreen} />
+      <Tab.Screen name="Alerts" component={AlertsScreen} />
+      <Tab.Screen name="Settings" component={SettingsScreen} />
+    </Tab.Navigator>
+  );
+}

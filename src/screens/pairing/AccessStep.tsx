@@ -1,0 +1,37 @@
+import {useTranslation} from 'react-i18next';
+import {Button} from '../../components/Button';
+import {Intro} from '../../components/Intro';
+import {PermissionList} from '../../components/PermissionList';
+import {Scene} from '../../components/Scene';
+import {Screen} from '../../components/Screen';
+import {useAskInTurn} from '../../hooks/useAskInTurn';
+import {usePermissions} from '../../hooks/usePermissions';
+
+/** Pairing goes on without location. */
+const WANTED = ['bluetooth', 'location'] as const;
+
+export function AccessStep() {
+  const {t} = useTranslation();
+  const {statuses, allow} = usePermissions();
+  const {ask, asking} = useAskInTurn(WANTED);
+  const blocked = statuses.bluetooth === 'blocked';
+  const words = blocked ? 'blocked' : 'access';
+  return (
+    <Screen
+      title={t('pairing.title')}
+      footer={
+        <Button
+          label={t(blocked ? 'common.openSettings' : 'common.continue')}
+          pending={asking}
+          onPress={blocked ? () => allow('bluetooth') : ask}
+        />
+      }>
+      <Intro
+        art={<Scene icon="bluetooth" tone={blocked ? 'caution' : 'primary'} />}
+        title={t(`pairing.${words}.title`)}
+        body={t(`pairing.${words}.body`)}
+      />
+      <PermissionList names={WANTED} />
+    </Screen>
+  );
+}

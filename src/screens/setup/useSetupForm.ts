@@ -1,0 +1,45 @@
+import {useNavigation} from '@react-navigation/native';
+import {useFormik} from 'formik';
+import {useTranslation} from 'react-i18next';
+import {
+  fieldsOf,
+  readFields,
+  type VehicleFields,
+} from '../../components/vehicleForm/vehicleFields';
+import {POCKET_PERMISSIONS, useAskInTurn} from '../../hooks/useAskInTurn';
+import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {useLocale} from '../../hooks/useLocale';
+import {useVehicle} from '../../hooks/useVehicle';
+import {errorText} from '../../i18n/errorText';
+import {vehicleStack} from '../../navigation/entrances';
+import {useSaveSettingsMutation} from '../../store/api/vehicleApi';
+
+export function useSetupForm() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const vehicle = useVehicle();
+  const {region} = useLocale();
+  const pocket = useAskInTurn(POCKET_PERMISSIONS);
+  const [save, {error, isSuccess}] = useSaveSettingsMutation();
+
+  const form = useFormik<VehicleFields>({
+    initialValues: {...fieldsOf(vehicle), nickname: '', proximityEnabled: true},
+    validate: fields => readFields(fields, region, t).errors,
+    async onSubmit(fields) {
+      const {settings} = readFields(fields, region, t);
+      // Saved first: a system prompt may send the owner out of the app.
+      const {data: saved} = await save({vehicleId: vehicle.id, ...settings});
+      if (saved) {
+        await pocket.ask();
+        navigation.reset(vehicleStack(saved));
+      }
+    },
+  });
+  useDiscardGuard(form.dirty && !isSuccess);
+
+  return {
+    form,
+    failure: error && errorText(t, error),
+    willAsk: pocket.anyOpen || pocket.asking,
+  };
+}

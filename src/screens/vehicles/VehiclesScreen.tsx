@@ -1,0 +1,65 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {EmptyState} from '../../components/EmptyState';
+import {IconButton} from '../../components/IconButton';
+import {LoadFailure} from '../../components/LoadFailure';
+import {Screen} from '../../components/Screen';
+import {SkeletonList} from '../../components/SkeletonList';
+import {useConnection} from '../../hooks/useConnection';
+import {useVehicles} from '../../hooks/useVehicles';
+import {VehicleList} from './VehicleList';
+
+export function VehiclesScreen() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {vehicles, loaded, failed, refresh} = useVehicles();
+  const offline = useConnection() === 'offline';
+  const pair = () => navigation.navigate('PairUnit');
+
+  let body = <SkeletonList rows={3} />;
+  if (vehicles.length > 0) {
+    body = <VehicleList />;
+  } else if (loaded) {
+    body = (
+      <EmptyState
+        icon="car-key"
+        title={t('vehicles.empty.title')}
+        body={t('vehicles.empty.body')}
+        action={{
+          label: t('vehicles.empty.action'),
+          icon: 'plus',
+          onPress: pair,
+        }}
+      />
+    );
+  } else if (failed || offline) {
+    const code = offline ? 'unreachable' : 'internal';
+    body = <LoadFailure error={{code}} onRetry={refresh} />;
+  }
+
+  return (
+    <Screen
+      title={t('vehicles.title')}
+      leading={null}
+      onRefresh={refresh}
+      actions={
+        <>
+          <IconButton
+            icon="account-outline"
+            label={t('vehicles.account')}
+            onPress={() => navigation.navigate('Account')}
+          />
+          {vehicles.length > 0 && (
+            <IconButton
+              variant="filled"
+              icon="plus"
+              label={t('vehicles.add')}
+              onPress={pair}
+            />
+          )}
+        </>
+      }>
+      {body}
+    </Screen>
+  );
+}
