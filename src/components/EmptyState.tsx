@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {space, type Tone} from '../theme';
 import {Button} from './Button';
 import type {IconName} from './Icon';
-import {Intro} from './Intro';
+import {Lead} from './Lead';
 import {Scene} from './Scene';
 
 interface Props {
@@ -26,7 +26,9 @@ export function EmptyState({
 }: Props) {
   return (
     <View style={styles.state}>
-      <Intro art={art} title={title} body={body} />
+      <Lead title={title} body={body}>
+        {art}
+      </Lead>
       {action && <Button {...action} style={styles.action} />}
     </View>
   );

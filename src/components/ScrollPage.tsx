@@ -1,7 +1,8 @@
-import {useRef, useState, type ReactNode, type RefObject} from 'react';
-import {RefreshControl, ScrollView, StyleSheet, View} from 'react-native';
-import {space, useTheme} from '../theme';
+import {useRef, type ReactNode, type RefObject} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {space} from '../theme';
 import {KeepInViewContext, useKeepInView} from './useKeepInView';
+import {useRefreshControl} from './useRefreshControl';
 
 export interface ScrollPageProps {
   onRefresh?(): Promise<unknown>;
@@ -16,24 +17,10 @@ export function ScrollPage({
   bottomInset,
   children,
 }: ScrollPageProps & {bottomInset: number}) {
-  const {colors} = useTheme();
   const ownRef = useRef<ScrollView>(null);
   const ref = scrollRef ?? ownRef;
   const {contentRef, keepInView, scrollProps} = useKeepInView(ref);
-  const [refreshing, setRefreshing] = useState(false);
-
-  const refreshControl = onRefresh && (
-    <RefreshControl
-      refreshing={refreshing}
-      tintColor={colors.primary}
-      colors={[colors.primary]}
-      progressBackgroundColor={colors.card}
-      onRefresh={() => {
-        setRefreshing(true);
-        void onRefresh().finally(() => setRefreshing(false));
-      }}
-    />
-  );
+  const refreshControl = useRefreshControl(onRefresh);
 
   return (
     <ScrollView

@@ -7,6 +7,8 @@ import {Text} from './Text';
 
 interface Props extends RowLabels {
   valueText: string;
+  /** What a screen reader says in place of `valueText`. */
+  spokenValue?: string;
   value: number;
   min: number;
   max: number;
@@ -21,6 +23,7 @@ interface Props extends RowLabels {
 
 export function SliderRow({
   valueText,
+  spokenValue = valueText,
   value,
   min,
   max,
@@ -48,11 +51,11 @@ export function SliderRow({
           tapToSeek
           // The native slider reads only the first pair, and a browser only the rest.
           accessibilityLabel={labels.title}
-          accessibilityValue={{text: valueText}}
+          accessibilityValue={{text: spokenValue}}
           aria-valuemin={min}
           aria-valuemax={max}
           aria-valuenow={value}
-          aria-valuetext={valueText}
+          aria-valuetext={spokenValue}
           aria-disabled={disabled}
           disabled={disabled}
           value={value}

@@ -46,8 +46,12 @@ export function readPhone(
   }
 
   const length = validatePhoneNumberLength(international, country);
-  const unexplained = readings.length > 0 ? 'country' : 'tooShort';
-  return {e164: null, fault: length ? FAULTS[length] : unexplained};
+  if (length) {
+    return {e164: null, fault: FAULTS[length]};
+  }
+  // Its country allows that length: either E.164 does not, or the number is another country's.
+  const pastE164 = bare.length > 15 ? 'tooLong' : 'tooShort';
+  return {e164: null, fault: readings.length > 0 ? 'country' : pastE164};
 }
 
 /** An E.164 number in its country's groups. */

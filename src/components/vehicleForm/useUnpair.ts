@@ -1,7 +1,7 @@
 import type {Vehicle} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'react-redux';
-import {errorText} from '../../i18n/errorText';
+import {useOutcomeToast} from '../../hooks/useOutcomeToast';
 import {useUnpairMutation} from '../../store/api/vehicleApi';
 import {selectCar} from '../../store/cars/selectors';
 import type {State} from '../../store/slices';
@@ -14,15 +14,15 @@ export function useUnpair() {
   const store = useStore<State>();
   const confirm = useConfirm();
   const toast = useToast();
+  const showOutcome = useOutcomeToast();
   const [send, {isLoading, originalArgs}] = useUnpairMutation();
 
   async function unpair({id, nickname}: Vehicle): Promise<void> {
-    const refuse = (detail: string) =>
-      toast({tone: 'danger', text: t('vehicles.unpair.failed'), detail});
-
+    const failed = t('vehicles.unpair.failed');
     const {key, state} = selectCar(store.getState(), id);
     if (key === 'missing') {
-      return refuse(t('errors.key_required'));
+      toast({tone: 'danger', text: failed, detail: t('errors.key_required')});
+      return;
     }
     const stranded = state?.immobilized || state?.immobilizePending;
     const confirmed = await confirm({
@@ -33,14 +33,9 @@ export function useUnpair() {
       warning: stranded ? t('vehicles.unpair.immobilized') : undefined,
       confirmLabel: t('vehicles.unpair.confirm'),
     });
-    if (!confirmed) {
-      return;
-    }
-    const {error} = await send({vehicleId: id});
-    if (error) {
-      refuse(errorText(t, error));
-    } else {
-      toast({text: t('vehicles.unpair.done', {nickname})});
+    if (confirmed) {
+      const done = t('vehicles.unpair.done', {nickname});
+      await showOutcome(send({vehicleId: id}), {done, failed});
     }
   }
 

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {Intro} from '../../components/Intro';
+import {Lead} from '../../components/Lead';
 import {PermissionList} from '../../components/PermissionList';
 import {Scene} from '../../components/Scene';
 import {Screen} from '../../components/Screen';
@@ -26,11 +26,11 @@ export function AccessStep() {
           onPress={blocked ? () => allow('bluetooth') : ask}
         />
       }>
-      <Intro
-        art={<Scene icon="bluetooth" tone={blocked ? 'caution' : 'primary'} />}
+      <Lead
         title={t(`pairing.${words}.title`)}
-        body={t(`pairing.${words}.body`)}
-      />
+        body={t(`pairing.${words}.body`)}>
+        <Scene icon="bluetooth" tone={blocked ? 'caution' : 'primary'} />
+      </Lead>
       <PermissionList names={WANTED} />
     </Screen>
   );

@@ -1,7 +1,7 @@
 import type {Vehicle} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {CodeForm} from '../../components/CodeForm';
-import {Intro} from '../../components/Intro';
+import {Lead} from '../../components/Lead';
 import {usePairMutation} from '../../store/api/vehicleApi';
 import {UnitLabel} from './UnitLabel';
 
@@ -15,11 +15,9 @@ export function CodeStep({serial, onPaired}: Props) {
   const [pair] = usePairMutation();
   return (
     <>
-      <Intro
-        art={<UnitLabel serial={serial} />}
-        title={t('pairing.code.title')}
-        body={t('pairing.code.body')}
-      />
+      <Lead title={t('pairing.code.title')} body={t('pairing.code.body')}>
+        <UnitLabel serial={serial} />
+      </Lead>
       <CodeForm
         label={t('pairing.code.label')}
         submitLabel={t('pairing.code.submit')}

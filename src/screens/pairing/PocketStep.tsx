@@ -2,7 +2,7 @@ import type {Vehicle} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {IconDisc} from '../../components/IconDisc';
-import {Intro} from '../../components/Intro';
+import {Lead} from '../../components/Lead';
 import {PermissionList} from '../../components/PermissionList';
 import {Screen} from '../../components/Screen';
 import {POCKET_PERMISSIONS, useAskInTurn} from '../../hooks/useAskInTurn';
@@ -25,11 +25,11 @@ export function PocketStep({vehicle: {nickname}, onDone}: Props) {
           onPress={() => ask().then(onDone)}
         />
       }>
-      <Intro
-        art={<IconDisc icon="check-bold" tone="good" size={64} />}
+      <Lead
         title={t('pairing.joined.title')}
-        body={t('pairing.joined.body', {nickname})}
-      />
+        body={t('pairing.joined.body', {nickname})}>
+        <IconDisc icon="check-bold" tone="good" size={64} />
+      </Lead>
       <PermissionList names={POCKET_PERMISSIONS} />
     </Screen>
   );

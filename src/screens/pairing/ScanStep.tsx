@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
-import {Intro} from '../../components/Intro';
+import {Lead} from '../../components/Lead';
 import {Notice} from '../../components/Notice';
 import {Row} from '../../components/Row';
 import {Section} from '../../components/Section';
@@ -48,11 +48,11 @@ export function ScanStep({onChoose}: {onChoose(serial: string): void}) {
 
   return (
     <>
-      <Intro
-        art={<Radar />}
+      <Lead
         title={t(`pairing.${words}.title`)}
-        body={t(`pairing.${words}.body`)}
-      />
+        body={t(`pairing.${words}.body`)}>
+        <Radar />
+      </Lead>
       {rows.length > 0 ? (
         <Section>{rows}</Section>
       ) : slow ? (

@@ -3,7 +3,7 @@ import {useReducer} from 'react';
 import {useTranslation} from 'react-i18next';
 import {CodeForm} from '../../components/CodeForm';
 import {IconDisc} from '../../components/IconDisc';
-import {Intro} from '../../components/Intro';
+import {Lead} from '../../components/Lead';
 import {Screen} from '../../components/Screen';
 import type {SignInRoutes} from '../../navigation/routes';
 import {useSignInWithCodeMutation} from '../../store/api/sessionApi';
@@ -18,11 +18,11 @@ export function SignInCodeScreen({
   const [mails, countMail] = useReducer((count: number) => count + 1, 1);
   return (
     <Screen title={t('signIn.code.title')}>
-      <Intro
-        art={<IconDisc icon="email-open-outline" size={64} />}
+      <Lead
         title={t('signIn.code.heading')}
-        body={t('signIn.code.body', {email})}
-      />
+        body={t('signIn.code.body', {email})}>
+        <IconDisc icon="email-open-outline" size={64} />
+      </Lead>
       <CodeForm
         key={mails}
         oneTime
