@@ -36,7 +36,7 @@ export const createStore = (context: AppContext) =>
         // Both would walk every cached trip point on each reading.
         immutableCheck: false,
         serializableCheck: false,
-      }),
+      }).concat(cloudApi.middleware, sessionApi.middleware),
     // The default waits for a frame, and an app with no screen draws none.
     enhancers: defaults => defaults({autoBatch: {type: 'tick'}}),
     devTools: false,

@@ -30,7 +30,8 @@ export const endpointOf = <Input, Result>(work: Work<Input, Result>) => ({
       getState: getState as () => State,
     };
     try {
-      return {data: await work(input, tools)};
+      // RTK Query takes undefined for a mistake, so work without a result gives null.
+      return {data: (await work(input, tools)) ?? (null as Result)};
     } catch (error) {
       if (!(error instanceof ApiError || error instanceof KeyError)) {
         crashes.capture(error);

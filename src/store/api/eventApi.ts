@@ -53,6 +53,9 @@ export const {
   useEventsInfiniteQuery,
   useRecentEventsQuery,
   useUnreadQuery,
-  useMarkReadMutation,
   useMarkAllReadMutation,
 } = eventApi;
+
+/** A thunk and not a hook, so that a list's rows subscribe to nothing. */
+export const markRead = ({vehicleId, id: eventId}: VehicleEvent) =>
+  eventApi.endpoints.markRead.initiate({vehicleId, eventId}, {track: false});

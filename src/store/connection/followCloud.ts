@@ -36,7 +36,9 @@ function followSession(store: AppStore, {services}: AppContext): Stop {
       state => isLooking(state) && state.connection.reached === false,
       () => every(clock, ASK_AGAIN_MS, () => refetch(...SUBJECTS)),
     ),
-    follow(store, selectWatched, ids => live.watch(ids ? ids.split(',') : [])),
+    follow(store, selectWatched, ids => {
+      live.watch(ids ? ids.split(',') : []);
+    }),
   ];
   const fresh = {forceRefetch: true};
   return stopAll(

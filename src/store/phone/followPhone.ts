@@ -43,7 +43,9 @@ export function followPhone(
     follow(
       store,
       state => state.vehicles.selectedId,
-      vehicleId => crashes.setVehicle(vehicleId),
+      vehicleId => {
+        crashes.setVehicle(vehicleId);
+      },
     ),
   );
 }

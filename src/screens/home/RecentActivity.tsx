@@ -1,0 +1,72 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {EVENT_LOOKS} from '../../components/eventLooks';
+import {Row} from '../../components/Row';
+import {Section} from '../../components/Section';
+import {SectionHeading} from '../../components/SectionHeading';
+import {SkeletonList} from '../../components/SkeletonList';
+import {Text} from '../../components/Text';
+import {useFormat} from '../../hooks/useFormat';
+import {useNow} from '../../hooks/useNow';
+import {useOpenEvent} from '../../hooks/useOpenEvent';
+import {useVehicle} from '../../hooks/useVehicle';
+import {useRecentEventsQuery} from '../../store/api/eventApi';
+
+function Events() {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const now = useNow(60_000);
+  const open = useOpenEvent();
+  const {currentData: events, error} = useRecentEventsQuery({
+    vehicleId: useVehicle().id,
+  });
+
+  if (!events && !error) {
+    return <SkeletonList rows={2} height={64} />;
+  }
+  if (!events?.length) {
+    return (
+      <Card>
+        <Text center variant="caption" tone="neutral">
+          {t(events ? 'home.activity.empty' : 'home.activity.failed')}
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Section>
+      {events.map(event => (
+        <Row
+          key={event.id}
+          {...EVENT_LOOKS[event.type]}
+          title={t(`events.${event.type}.title`)}
+          detail={format.dateTime(event.at, now)}
+          onPress={() => open(event)}
+        />
+      ))}
+    </Section>
+  );
+}
+
+export function RecentActivity() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View>
+      <SectionHeading
+        title={t('home.activity.title')}
+        action={{
+          label: t('home.activity.all'),
+          onPress: () =>
+            navigation.navigate('Tabs', {
+              screen: 'Alerts',
+              params: {filter: 'all'},
+            }),
+        }}
+      />
+      <Events />
+    </View>
+  );
+}

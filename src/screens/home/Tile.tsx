@@ -1,0 +1,99 @@
+import type {ComponentProps, ReactNode} from 'react';
+import {View} from 'react-native';
+import {Icon, type IconName} from '../../components/Icon';
+import {Spinner} from '../../components/Spinner';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {makeStyles, radius, space, useTheme, type Tone} from '../../theme';
+
+interface Props extends Omit<ComponentProps<typeof Touchable>, 'style'> {
+  icon: IconName;
+  name: string;
+  detail: string;
+  tone?: Tone;
+  /** What the tile stands for is switched on. */
+  on?: boolean;
+  pending?: boolean;
+  /** Drawn around the icon. */
+  children?: ReactNode;
+}
+
+export function Tile({
+  icon,
+  name,
+  detail,
+  tone = 'primary',
+  on,
+  pending,
+  disabled,
+  children,
+  ...rest
+}: Props) {
+  const styles = useStyles();
+  const {colors, tones} = useTheme();
+  const unavailable = disabled && !pending;
+  const lit = on && !unavailable;
+  const shades = tones[unavailable ? 'neutral' : tone];
+  const color = lit ? colors.onSolid : shades.ink;
+  const backgroundColor = lit ? shades.solid : shades.tint;
+
+  return (
+    <Touchable
+      aria-label={name}
+      accessibilityHint={detail}
+      {...rest}
+      aria-busy={pending}
+      disabled={disabled || pending}
+      style={[styles.tile, unavailable && styles.unavailable]}>
+      <View style={[styles.disc, {backgroundColor}]}>
+        {pending ? (
+          <Spinner color={color} />
+        ) : (
+          <Icon name={icon} size={20} color={color} />
+        )}
+        {children}
+      </View>
+      <Text
+        center
+        variant="label"
+        tone={unavailable ? 'neutral' : undefined}
+        maxFontSizeMultiplier={1.7}>
+        {name}
+      </Text>
+      <Text
+        center
+        variant="micro"
+        tone={lit ? tone : 'neutral'}
+        maxFontSizeMultiplier={1.7}>
+        {detail}
+      </Text>
+    </Touchable>
+  );
+}
+
+const useStyles = makeStyles(({colors}) => ({
+  tile: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: space.md - 1,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  // Not faded, because the reason has to be read.
+  unavailable: {
+    opacity: 1,
+    borderStyle: 'dashed',
+    backgroundColor: colors.background,
+  },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 36,
+    height: 36,
+    marginBottom: 6,
+    borderRadius: radius.round,
+  },
+}));
