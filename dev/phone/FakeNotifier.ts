@@ -18,7 +18,8 @@ export class FakeNotifier implements Notifier {
   /** Without the permission a system drops it, and tells the app nothing. */
   async show(notification: LocalNotification): Promise<void> {
     if (this.permissions.has('notifications')) {
-      this.tray.set([...this.trayWithout(notification), notification]);
+      this.dismiss(notification);
+      this.tray.set([...this.tray.get(), notification]);
       this.shown.add(notification);
     }
   }
@@ -33,11 +34,11 @@ export class FakeNotifier implements Notifier {
   };
 
   tap(notification: LocalNotification): void {
-    this.tray.set(this.trayWithout(notification));
+    this.dismiss(notification);
     this.taps.open(notification.link);
   }
 
-  private trayWithout({id}: LocalNotification): LocalNotification[] {
-    return this.tray.get().filter(other => other.id !== id);
+  dismiss({id}: LocalNotification): void {
+    this.tray.set(this.tray.get().filter(other => other.id !== id));
   }
 }

@@ -89,6 +89,11 @@ export class SimulatedPhone {
     this.storage = folder(disk, 'storage');
   }
 
+  /** The vehicles whose key is in the vault. */
+  vehicleIds(): string[] {
+    return [...folder(this.parts.disk, 'keys').keys()];
+  }
+
   /** A phone runs one copy of an app, so this kills any earlier one. */
   startProcess(): AppProcess {
     this.kill();

@@ -27,3 +27,6 @@ export function keepOn<T>(disk: Disk, name: string, value: Observable<T>) {
 
 export const stored = <T>(disk: Disk, name: string, initial: T) =>
   keepOn(disk, name, new Observable(initial));
+
+export const erase = (disk: Disk): void =>
+  [...disk.keys()].forEach(name => disk.delete(name));

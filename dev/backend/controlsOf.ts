@@ -1,0 +1,47 @@
+import {toBase64} from '@fobless/protocol';
+import {
+  createAccount,
+  expireSessions,
+  findSession,
+  freeUnit,
+  mintUnits,
+  type Server,
+} from '@fobless/server';
+import {findUnits} from '../../server/units/unitRecords';
+import type {Inbox} from '../inbox';
+import {TEST_LOGIN} from '../testLogin';
+import type {ServerControls} from './ServerControls';
+
+export const controlsOf = (
+  {url, context}: Server,
+  inbox: Inbox,
+): ServerControls => ({
+  url: async () => url,
+
+  async mintUnit() {
+    const [unit] = await mintUnits(context, 1);
+    if (!unit) {
+      throw new Error('No unit was minted.');
+    }
+    return {...unit, secret: toBase64(unit.secret)};
+  },
+
+  async knowsUnit({serial, secret}) {
+    const unit = (await findUnits(context, [serial])).get(serial);
+    return unit !== undefined && toBase64(unit.secret) === secret;
+  },
+
+  async startOver(serial) {
+    await freeUnit(context, serial);
+    await createAccount(context, TEST_LOGIN);
+  },
+
+  async expireSession(token) {
+    const session = await findSession(context.db, token);
+    if (session) {
+      await expireSessions(context.db, session.accountId);
+    }
+  },
+
+  mails: async () => inbox.mails.map(({html: _, ...mail}) => mail),
+});

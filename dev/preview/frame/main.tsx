@@ -1,0 +1,49 @@
+import {createRoot} from 'react-dom/client';
+import {App} from '../../../src/App';
+import {startApp} from '../../../src/store/startApp';
+import {behindInternet} from '../../api/behindInternet';
+import {ScriptedAlerts} from '../../api/ScriptedAlerts';
+import {createMapView} from '../../map/createMapView';
+import {launchServices} from '../../phone/launchServices';
+import {SCREENS} from '../world/Display';
+import {cloudFor} from './cloudFor';
+import './frame.css';
+
+const LARGE_TEXT_SCALE = 1.3;
+
+const {backend, display, handsets} = window.parent.world;
+const handset = handsets.find(({name}) => name === window.name);
+if (!handset) {
+  throw new Error('This page runs only inside a phone of the preview.');
+}
+
+const {phone} = handset;
+const cloud = behindInternet(cloudFor(backend), phone.internet);
+handset.alerts = new ScriptedAlerts(cloud.alerts, phone.parts.clock);
+const services = launchServices(
+  phone,
+  {...cloud, alerts: handset.alerts},
+  display.mapToken.get() ? createMapView(display.mapTiles) : null,
+);
+
+const {style} = document.documentElement;
+const stops = [
+  display.size.follow(size => {
+    style.setProperty('--inset-top', `${SCREENS[size].top}px`);
+    style.setProperty('--inset-bottom', `${SCREENS[size].bottom}px`);
+  }),
+  display.largeText.follow(large =>
+    style.setProperty('--text-scale', String(large ? LARGE_TEXT_SCALE : 1)),
+  ),
+];
+
+const screen = document.body.appendChild(document.createElement('main'));
+screen.className = 'app';
+const root = createRoot(screen);
+root.render(<App runtime={startApp(services)} />);
+
+// The world outlives this frame, and would keep its listeners.
+addEventListener('pagehide', () => {
+  stops.forEach(stop => stop());
+  root.unmount();
+});

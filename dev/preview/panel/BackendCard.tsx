@@ -1,0 +1,68 @@
+import {Button} from '../parts/Button';
+import {Card} from '../parts/Card';
+import {ChoiceRow} from '../parts/Choice';
+import {Row} from '../parts/Row';
+import {usePolled, useValue} from '../parts/useValue';
+import type {InHand} from '../world/World';
+
+const SCRIPTED = [
+  {type: 'tow', label: 'Tow', icon: 'tow-truck'},
+  {type: 'speeding', label: 'Speeding', icon: 'speedometer'},
+  {type: 'sos', label: 'SOS', icon: 'phone-alert-outline'},
+] as const;
+
+const SAMPLE_HISTORY = {trips: 40, alerts: 60};
+
+export function BackendCard({world: {backend, car}, handset}: InHand) {
+  const {cloud, unit} = backend;
+  const memory = typeof cloud === 'string' ? null : cloud;
+  const token = useValue(handset.phone.sessionVault.token);
+  const vehicleId = usePolled(() => handset.phone.vehicleIds()[0] ?? null);
+
+  return (
+    <Card title="The backend" icon="cloud-outline">
+      <Row label="Scripted alert" hint="Not stored">
+        <div className="cluster">
+          {SCRIPTED.map(({type, ...look}) => (
+            <Button
+              key={type}
+              {...look}
+              disabled={!vehicleId}
+              onPress={() =>
+                vehicleId &&
+                handset.alerts?.emit(type, vehicleId, car.motion.place.get())
+              }
+            />
+          ))}
+        </div>
+      </Row>
+      {memory && (
+        <ChoiceRow
+          label="Cloud commands"
+          value={memory.commandMode}
+          options={[
+            ['normal', 'Passed on'],
+            ['refuse', 'Refused'],
+            ['silent', 'Lost'],
+          ]}
+        />
+      )}
+      <div className="cluster">
+        <Button
+          label="Expire the session"
+          icon="timer-sand-complete"
+          disabled={!token}
+          onPress={() => token && backend.expireSession(token)}
+        />
+        {memory && (
+          <Button
+            label="Add sample history"
+            icon="history"
+            disabled={!vehicleId}
+            onPress={() => memory.seedHistory(unit.serial, SAMPLE_HISTORY)}
+          />
+        )}
+      </div>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import type {ScriptedAlerts} from '../../api/ScriptedAlerts';
+import type {SimulatedPhone} from '../../phone/SimulatedPhone';
+import {stored} from '../../phone/stored';
+import type {FakeRadio} from '../../standins/FakeRadio';
+import {Observable} from '../../standins/Observable';
+
+/** One of the preview's phones, and whether the app runs on it. */
+export class Handset {
+  /** Each launch has a number of its own. Null while the app is not running. */
+  readonly run = new Observable<number | null>(null);
+  /** Set by the running app's frame. */
+  alerts: ScriptedAlerts | null = null;
+  private launches = 0;
+  private readonly used: Observable<boolean>;
+
+  constructor(
+    readonly name: string,
+    readonly phone: SimulatedPhone,
+    readonly radio: FakeRadio,
+    /** From the car, in metres. */
+    readonly distance: Observable<number>,
+  ) {
+    this.used = stored(phone.parts.disk, 'used', false);
+    if (this.used.get()) {
+      this.open();
+    }
+  }
+
+  /** A phone that was never picked up runs nothing, which keeps the page light. */
+  pickUp(): void {
+    if (!this.used.get()) {
+      this.used.set(true);
+      this.open();
+    }
+  }
+
+  open = (): void => {
+    this.phone.foreground.set(true);
+    this.run.set(this.run.get() ?? ++this.launches);
+  };
+
+  openLink(url: string): void {
+    this.open();
+    this.phone.links.open(url);
+  }
+
+  kill = (): void => {
+    this.phone.kill();
+    this.alerts = null;
+    this.run.set(null);
+  };
+
+  relaunch(): void {
+    if (this.run.get() !== null) {
+      this.kill();
+      this.open();
+    }
+  }
+}
