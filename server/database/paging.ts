@@ -1,9 +1,9 @@
-import {ApiError, counterSchema, timeSchema} from '@fobless/protocol';
+import {ApiError, timeSchema} from '@fobless/protocol';
 import {sql} from 'kysely';
 import * as z from 'zod';
 
 /** A row's place in a list: its time, and a number that breaks ties. */
-const placeSchema = z.tuple([timeSchema, counterSchema]);
+const placeSchema = z.tuple([timeSchema, z.int()]);
 type Place = z.infer<typeof placeSchema>;
 
 export interface Paging {
@@ -33,7 +33,7 @@ export function olderThan(
   }
   const [time, tieBreak] = readCursor(cursor);
   const place = sql.join(columns.map(column => sql.ref(column)));
-  return sql<boolean>`(${place}) < (${new Date(time)}, ${tieBreak})`;
+  return sql<boolean>`(${place}) < (${new Date(time)}, ${tieBreak}::bigint)`;
 }
 
 /** Takes rows fetched with a limit of `limit + 1`. */

@@ -11,7 +11,7 @@ import type {UnitRecord} from '../units/unitRecords';
 export const SWEEP_MS = 5000;
 const MAX_MESSAGES_PER_SWEEP = 5000;
 const MAX_UNSENT_BYTES = 64 * 1024;
-const HELLO_WITHIN_MS = 10_000;
+const HELLO_WITHIN_MS = 20_000;
 
 const CLOSE_CODES = {
   stopping: 1001,
@@ -52,9 +52,8 @@ export class Link implements Sender {
   }
 
   send(message: ServerMessage): void {
-    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) {
-      this.close('slow_reader');
-    } else if (this.isOpen) {
+    this.closeIfNotReading();
+    if (this.isOpen) {
       this.socket.send(JSON.stringify(message));
     }
   }
@@ -75,15 +74,14 @@ export class Link implements Sender {
   }
 
   sweep(): void {
-    this.silentMs = this.messages > 0 ? 0 : this.silentMs + SWEEP_MS;
+    const awaitsHello = this.phase === 'challenged';
+    const wasHeard = this.messages > 0 && !awaitsHello;
+    this.silentMs = wasHeard ? 0 : this.silentMs + SWEEP_MS;
     this.messages = 0;
-    const limit =
-      this.phase === 'challenged'
-        ? HELLO_WITHIN_MS + SWEEP_MS
-        : LINK_SILENCE_MS;
-    if (this.silentMs >= limit) {
+    if (this.silentMs >= (awaitsHello ? HELLO_WITHIN_MS : LINK_SILENCE_MS)) {
       this.close('silent');
     }
+    this.closeIfNotReading();
   }
 
   noteUptime(uptimeMs: number): void {
@@ -109,5 +107,11 @@ export class Link implements Sender {
       this.socket.close(CLOSE_CODES[reason], reason);
     }
     this.onEnd(this, reason);
+  }
+
+  private closeIfNotReading() {
+    if (this.socket.bufferedAmount > MAX_UNSENT_BYTES) {
+      this.close('slow_reader');
+    }
   }
 }

@@ -48,6 +48,8 @@ export function serveUnits(
     const end = () => link.close();
     open.add(link);
     socket.on('close', end).on('error', end);
+    // The library answers these by itself, so they count towards the limits too.
+    socket.on('ping', () => link.admit());
     socket.on('message', (data, isBinary) => {
       if (link.admit()) {
         const message = isBinary ? null : parseUnitMessage(data.toString());

@@ -56,7 +56,7 @@ export async function listPoints(
     .selectFrom('tripPoints')
     .select(['seq', 'atMs', 'latE7', 'lonE7', 'speedE1', 'limitKmh'])
     .where('tripId', '=', tripId)
-    .where('seq', '>', afterSeq)
+    .where('seq', '>', sql<number>`${afterSeq}::bigint`)
     .orderBy('seq')
     .limit(limit + 1)
     .execute();
