@@ -35,7 +35,7 @@ function checkInput({input: schema}: Endpoint, input: unknown) {
   }
   const [issue] = checked.error.issues;
   throw new ApiError('invalid_input', {
-    field: issue?.path.join('.'),
+    field: issue?.path[0]?.toString(),
     message: issue?.message,
   });
 }

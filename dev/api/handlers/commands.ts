@@ -1,4 +1,5 @@
 import {
+  ApiError,
   isBluetoothOnly,
   isLiveDeadline,
   needsKey,
@@ -31,8 +32,11 @@ function faultOf(
   if (!isLiveDeadline(expiresAt, backend.clock.now())) {
     return 'expired';
   }
+  if (!needsKey(type)) {
+    return null;
+  }
   if (!proof) {
-    return needsKey(type) ? 'key_required' : null;
+    return 'key_required';
   }
   return (
     proofFault(backend, vehicle, `${type}/${id}`, {...proof, expiresAt}) &&
@@ -72,7 +76,7 @@ async function carryOut(
         type: 'command',
         commandId: id,
         cmd: type,
-        keyId: proof?.keyId ?? null,
+        keyId: needsKey(type) && proof ? proof.keyId : null,
         deadlineUptimeMs: expiresAt - unit.startedAt,
       });
     }
@@ -95,6 +99,10 @@ export const commandHandlers = {
         ...outcome,
       }));
     backend.commands.set(name, command);
+    if ((await command).type !== type) {
+      const message = 'Another command has this id.';
+      throw new ApiError('invalid_input', {field: 'id', message});
+    }
     return {command: await command, status: asStatus(backend, vehicle)};
   },
 } satisfies Partial<Handlers>;
