@@ -41,7 +41,12 @@ function toApiError(error: unknown): ApiError {
 }
 
 export function httpCalls(baseURL: string): Transport['call'] {
-  const http = axios.create({baseURL, timeout: TIMEOUT_MS});
+  const http = axios.create({
+    baseURL,
+    timeout: TIMEOUT_MS,
+    responseType: 'json',
+    transitional: {silentJSONParsing: false},
+  });
   return async (name, input, token) => {
     try {
       const response = await http.request<unknown>({
