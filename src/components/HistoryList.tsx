@@ -8,6 +8,7 @@ import type {Pages} from '../hooks/usePages';
 import {errorText} from '../i18n/errorText';
 import {space} from '../theme';
 import {Notice} from './Notice';
+import {opensDay} from './opensDay';
 import {SkeletonList} from './SkeletonList';
 import {Text} from './Text';
 import {useRefreshControl} from './useRefreshControl';
@@ -49,14 +50,6 @@ export function HistoryList<Item extends {id: string}>({
     }
   }, [atEnd, busy, hasMore, loadMore]);
 
-  /** Asked a row at a time, so that a long list costs no more than a short one. */
-  function opensDay(item: Item, index: number) {
-    const above = items[index - 1];
-    return (
-      !above || format.dayKey(timeOf(above)) !== format.dayKey(timeOf(item))
-    );
-  }
-
   const failure = (retry: () => void) => (
     <Notice
       tone="caution"
@@ -80,7 +73,7 @@ export function HistoryList<Item extends {id: string}>({
       keyExtractor={keyOf}
       renderItem={({item, index}) => (
         <View style={styles.row}>
-          {opensDay(item, index) && (
+          {opensDay(item, items[index - 1], timeOf, format) && (
             <Text
               role="heading"
               aria-level={2}

@@ -1,68 +1,41 @@
-import {
-  CommonActions,
-  NavigationContainerRefContext,
-} from '@react-navigation/native';
-import {useContext, useEffect, useState} from 'react';
+import {CommonActions, useNavigation} from '@react-navigation/native';
+import {useEffect, useEffectEvent} from 'react';
 import {useOpenEvent} from '../../hooks/useOpenEvent';
 import {useServices} from '../../hooks/useServices';
 import {useAppSelector} from '../../hooks/useStore';
 import {useSelectedVehicle, useVehicles} from '../../hooks/useVehicles';
+import {vehicleStack} from '../../navigation/entrances';
 import {targetOf, type NoticeTarget} from '../../store/alerts/noticeTarget';
 import {Banner} from './Banner';
 
-/** Selects a notice's car, and opens its screen once the navigator has that car's screens. */
-function useOpenTarget(): (target: NoticeTarget | null) => void {
-  const root = useContext(NavigationContainerRefContext);
-  const openEvent = useOpenEvent();
-  const {vehicles, select} = useVehicles();
-  const selectedId = useSelectedVehicle()?.id;
-  const [target, setTarget] = useState<NoticeTarget | null>(null);
-
-  useEffect(() => {
-    if (!target || !root) {
-      return;
-    }
-    const {vehicleId, opens} = target;
-    if (!vehicles.some(({id}) => id === vehicleId)) {
-      return setTarget(null);
-    }
-    if (selectedId !== vehicleId) {
-      return select(vehicleId);
-    }
-    const open = () => {
-      if (
-        !root.isReady() ||
-        !root.getRootState()?.routeNames.includes('Tabs')
-      ) {
-        return;
-      }
-      stop();
-      setTarget(null);
-      if (typeof opens === 'string') {
-        root.dispatch(
-          CommonActions.navigate('Tabs', {screen: opens}, {pop: true}),
-        );
-      } else {
-        openEvent(opens);
-      }
-    };
-    const stop = root.addListener('state', open);
-    open();
-    return stop;
-  }, [openEvent, root, select, selectedId, target, vehicles]);
-
-  return setTarget;
-}
-
 /** Shows alerts as banners, and follows a tap on one of them or on a notification. */
 export function Notices() {
+  const navigation = useNavigation();
+  const openEvent = useOpenEvent();
   const {notifier} = useServices();
+  const {vehicles, select} = useVehicles();
+  const selected = useSelectedVehicle();
   const notice = useAppSelector(state => state.notices[0]);
-  const open = useOpenTarget();
-  useEffect(
-    () => notifier.onOpen(link => open(targetOf(link))),
-    [notifier, open],
-  );
+
+  function open(target: NoticeTarget | null) {
+    const vehicle = vehicles.find(({id}) => id === target?.vehicleId);
+    if (!target || !vehicle) {
+      return;
+    }
+    if (vehicle !== selected) {
+      // The open screens are about another car.
+      select(vehicle.id);
+      navigation.dispatch(CommonActions.reset(vehicleStack(vehicle)));
+    }
+    if (typeof target.opens === 'string') {
+      navigation.navigate('Tabs', {screen: target.opens}, {pop: true});
+    } else {
+      openEvent(target.opens);
+    }
+  }
+
+  const openLink = useEffectEvent((link: string) => open(targetOf(link)));
+  useEffect(() => notifier.onOpen(link => openLink(link)), [notifier]);
 
   return notice ? (
     <Banner

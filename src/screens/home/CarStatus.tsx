@@ -11,15 +11,15 @@ import {LinkChips} from './LinkChips';
 import {StatusLine} from './StatusLine';
 
 /** The header, words, commands and tab bar. The drawing takes the height that they leave. */
-const AROUND_CAR = 510;
-const NOTICE = 120;
-const CAR_HEIGHT = {min: 104, max: 200};
+const AROUND_CAR = 548;
+const DRAWN_FOR = 812;
+const CAR_HEIGHT = {min: 84, scrolling: 120, max: 200};
 
 const flagsOf = (state: VehicleState | null) =>
   state && Object.fromEntries(STATE_FLAGS.map(flag => [flag, state[flag]]));
 
-/** `crowded` makes room for a notice above. */
-export function CarStatus({crowded}: {crowded: boolean}) {
+/** `spare` is further height to leave, for notices. */
+export function CarStatus({spare}: {spare: number}) {
   const {t} = useTranslation();
   const {id} = useVehicle();
   const flags = useCarState(id, flagsOf);
@@ -27,13 +27,15 @@ export function CarStatus({crowded}: {crowded: boolean}) {
 
   const {height} = useWindowDimensions();
   const {top, bottom} = useSafeAreaInsets();
-  const room = height - top - bottom - AROUND_CAR - (crowded ? NOTICE : 0);
+  // On a small screen the commands cannot all fit, so a tiny car would gain nothing.
+  const least = height < DRAWN_FOR ? CAR_HEIGHT.scrolling : CAR_HEIGHT.min;
+  const room = height - top - bottom - AROUND_CAR - spare;
 
   return (
     <View style={styles.status}>
       <Car
         state={flags}
-        height={Math.min(CAR_HEIGHT.max, Math.max(CAR_HEIGHT.min, room))}
+        height={Math.min(CAR_HEIGHT.max, Math.max(least, room))}
       />
       <Text
         center

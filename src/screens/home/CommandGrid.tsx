@@ -53,19 +53,19 @@ export function CommandGrid() {
     <Grid>
       <CommandTile
         type={guarding ? 'disarm' : 'arm'}
-        icon={guarding ? 'shield-check' : 'shield-outline'}
+        icon={guarding ? 'shield' : 'shield-outline'}
         reading={alarm}
       />
       <CommandTile type="trunk" icon="car-back" reading={trunk} />
       <CommandTile
         type={remotelyStarted ? 'stop' : 'start'}
         icon="power"
-        reading={engine}
+        reading={ignition === 'on' ? 'ignitionOn' : engine}
       />
       <CommandTile
         type={held ? 'release' : 'immobilize'}
         icon={held ? 'engine-off' : 'engine-off-outline'}
-        reading={immobilizer}
+        reading={immobilizer === 'pending' ? 'immobilizePending' : immobilizer}
       />
       <Tile
         icon="map-marker-radius-outline"

@@ -1,5 +1,5 @@
 import {useEffect} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Animated, {
   Easing,
   ReduceMotion,
@@ -8,17 +8,25 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import Svg, {Circle} from 'react-native-svg';
-import {useTheme} from '../../theme';
+import {Icon} from '../../components/Icon';
+import {makeStyles, radius, useTheme} from '../../theme';
 
-const SIZE = 48;
-const CIRCLE = {cx: 24, cy: 24, r: 22, strokeWidth: 3.5, fill: 'none'};
+const SIZE = 104;
+const CIRCLE = {
+  cx: SIZE / 2,
+  cy: SIZE / 2,
+  r: 41,
+  strokeWidth: 8,
+  fill: 'none',
+};
 const LENGTH = 2 * Math.PI * CIRCLE.r;
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
-/** A ring that closes over `durationMs` from when it appears. */
+/** A ring that closes over `durationMs`. It floats above its parent, which a thumb is covering. */
 export function HoldRing({durationMs}: {durationMs: number}) {
-  const {tint, vivid} = useTheme().tones.danger;
+  const styles = useStyles();
+  const {onSolid} = useTheme().colors;
   const left = useSharedValue(LENGTH);
   useEffect(() => {
     left.set(
@@ -33,25 +41,35 @@ export function HoldRing({durationMs}: {durationMs: number}) {
   const closing = useAnimatedProps(() => ({strokeDashoffset: left.get()}));
 
   return (
-    <View aria-hidden style={styles.ring}>
-      <Svg width={SIZE} height={SIZE}>
-        <Circle {...CIRCLE} stroke={tint} />
+    <View aria-hidden style={styles.disc}>
+      <Svg width={SIZE} height={SIZE} style={styles.ring}>
+        <Circle {...CIRCLE} stroke={onSolid} opacity={0.25} />
         <AnimatedCircle
           {...CIRCLE}
-          stroke={vivid}
+          stroke={onSolid}
           strokeLinecap="round"
           strokeDasharray={[LENGTH, LENGTH]}
           animatedProps={closing}
         />
       </Svg>
+      <Icon name="phone" size={36} color={onSolid} />
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  ring: {
+const useStyles = makeStyles(({shadow, tones}) => ({
+  disc: {
     position: 'absolute',
+    bottom: '100%',
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: SIZE,
+    height: SIZE,
+    borderRadius: radius.round,
+    backgroundColor: tones.danger.solid,
+    boxShadow: shadow,
     pointerEvents: 'none',
-    transform: [{rotate: '-90deg'}],
   },
-});
+  ring: {position: 'absolute', transform: [{rotate: '-90deg'}]},
+}));

@@ -18,12 +18,17 @@ import {RecentActivity} from './RecentActivity';
 import {StatCards} from './StatCards';
 import {useHomeNotices} from './useHomeNotices';
 
+const NOTICE_HEIGHT = 130;
+/** A notice under the commands shows this much of itself without scrolling. */
+const NOTICE_TITLE_HEIGHT = 26;
+
 export function HomeScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation<StackNavigationProp<StackRoutes>>();
   const dispatch = useAppDispatch();
   const vehicle = useVehicle();
   const {readiness, leading, others} = useHomeNotices();
+  const spare = leading ? NOTICE_HEIGHT : others.length && NOTICE_TITLE_HEIGHT;
 
   return (
     <Screen
@@ -39,7 +44,7 @@ export function HomeScreen() {
       }
       onRefresh={() => dispatch(refreshEverything())}>
       {leading && <Notice {...leading} />}
-      <CarStatus crowded={!!leading} />
+      <CarStatus spare={spare} />
       <View style={styles.commands}>
         <LockControl />
         <CommandGrid />

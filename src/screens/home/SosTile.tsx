@@ -28,31 +28,33 @@ export function SosTile() {
   );
 
   return (
-    <Tile
-      icon="phone-alert"
-      tone="danger"
-      on={holding}
-      name={t('home.sos.name')}
-      detail={t(holding ? 'home.sos.holding' : 'home.sos.hold')}
-      accessibilityHint={t('home.sos.hint')}
-      accessibilityActions={[{name: 'sos', label: t('home.sos.action')}]}
-      onAccessibilityAction={raise}
-      onPressIn={() => {
-        raised.current = false;
-        haptics.play('tap');
-        setHolding(true);
-      }}
-      onPressOut={() => setHolding(false)}
-      onPress={() => {
-        if (!raised.current) {
-          toast({
-            tone: 'accent',
-            icon: 'gesture-tap-hold',
-            text: t('home.sos.hint'),
-          });
-        }
-      }}>
+    <>
+      <Tile
+        icon="phone-alert"
+        tone="danger"
+        on={holding}
+        name={t('home.sos.name')}
+        detail={t(holding ? 'home.sos.holding' : 'home.sos.hold')}
+        accessibilityHint={t('home.sos.hint')}
+        accessibilityActions={[{name: 'sos', label: t('home.sos.action')}]}
+        onAccessibilityAction={raise}
+        onPressIn={() => {
+          raised.current = false;
+          haptics.play('tap');
+          setHolding(true);
+        }}
+        onPressOut={() => setHolding(false)}
+        onPress={() => {
+          if (!raised.current) {
+            toast({
+              tone: 'accent',
+              icon: 'gesture-tap-hold',
+              text: t('home.sos.hint'),
+            });
+          }
+        }}
+      />
       {holding && <HoldRing durationMs={HOLD_MS} />}
-    </Tile>
+    </>
   );
 }

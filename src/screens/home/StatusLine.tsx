@@ -1,3 +1,4 @@
+import {IMMOBILIZE_BELOW_KMH} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Text} from '../../components/Text';
@@ -6,7 +7,6 @@ import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {useVehicle} from '../../hooks/useVehicle';
 import {space} from '../../theme';
-import {IMMOBILIZE_BELOW_KMH} from './useGuardedCommand';
 import {useInContact} from './useInContact';
 
 function Countdown({endsAt}: {endsAt: number}) {

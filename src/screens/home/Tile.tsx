@@ -1,4 +1,4 @@
-import type {ComponentProps, ReactNode} from 'react';
+import type {ComponentProps} from 'react';
 import {View} from 'react-native';
 import {Icon, type IconName} from '../../components/Icon';
 import {Spinner} from '../../components/Spinner';
@@ -14,8 +14,6 @@ interface Props extends Omit<ComponentProps<typeof Touchable>, 'style'> {
   /** What the tile stands for is switched on. */
   on?: boolean;
   pending?: boolean;
-  /** Drawn around the icon. */
-  children?: ReactNode;
 }
 
 export function Tile({
@@ -26,7 +24,6 @@ export function Tile({
   on,
   pending,
   disabled,
-  children,
   ...rest
 }: Props) {
   const styles = useStyles();
@@ -51,7 +48,6 @@ export function Tile({
         ) : (
           <Icon name={icon} size={20} color={color} />
         )}
-        {children}
       </View>
       <Text
         center

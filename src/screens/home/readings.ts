@@ -16,6 +16,8 @@ export const READING_TONES = {
   running: 'accent',
   immobilized: 'danger',
   pending: 'caution',
+  immobilizePending: 'caution',
+  ignitionOn: undefined,
 } satisfies Record<string, Tone | undefined>;
 
 export type Reading = keyof typeof READING_TONES;

@@ -1,4 +1,8 @@
-import {inServiceMode, type CommandType} from '@fobless/protocol';
+import {
+  IMMOBILIZE_BELOW_KMH,
+  inServiceMode,
+  type CommandType,
+} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/confirm/useConfirm';
 import {useToast} from '../../components/toast/useToast';
@@ -8,8 +12,6 @@ import {useFormat} from '../../hooks/useFormat';
 import {useServices} from '../../hooks/useServices';
 import {useVehicle} from '../../hooks/useVehicle';
 import {useInContact} from './useInContact';
-
-export const IMMOBILIZE_BELOW_KMH = 5;
 
 /** A command with whatever has to come between the tap and the car. */
 export function useGuardedCommand(type: CommandType) {
@@ -21,7 +23,12 @@ export function useGuardedCommand(type: CommandType) {
   const vehicle = useVehicle();
   const command = useCommand(vehicle.id, type);
   const inContact = useInContact(vehicle.id);
-  const immobilized = useCarState(vehicle.id, state => state?.immobilized);
+  const startRefusal = useCarState(vehicle.id, state => {
+    if (state?.immobilized) {
+      return 'immobilized';
+    }
+    return state?.ignitionOn ? 'ignition_on' : null;
+  });
 
   function refuse(detail: string) {
     toast({tone: 'danger', text: t(`commands.${type}.failed`), detail});
@@ -38,8 +45,8 @@ export function useGuardedCommand(type: CommandType) {
 
   /** No warning about fumes ahead of a refusal that is certain. */
   function mayStart() {
-    if (inContact && immobilized) {
-      return refuse(t('commands.errors.immobilized'));
+    if (inContact && startRefusal) {
+      return refuse(t(`commands.errors.${startRefusal}`));
     }
     if (inServiceMode(vehicle, clock.now())) {
       return refuse(t('commands.errors.service_mode'));
