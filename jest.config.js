@@ -41,6 +41,7 @@ module.exports = {
         '@react-navigation',
         '@gorhom',
         '@shopify',
+        '@sentry',
         '@reduxjs',
         'immer',
         'react-redux',

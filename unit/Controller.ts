@@ -1,4 +1,4 @@
-import type {Snapshot} from '@fobless/protocol';
+import {STALE_AFTER_MS, type Snapshot} from '@fobless/protocol';
 import {Commands} from './Commands';
 import {Tracker} from './gps/Tracker';
 import type {Hardware} from './Hardware';
@@ -11,9 +11,6 @@ import {Outbox} from './storage/Outbox';
 
 /** `position` when nothing but the position differs. */
 export type StateChange = 'state' | 'position';
-
-/** A last fix this old is still the place of a parked car, but not of one that was driving. */
-const EVENT_FIX_AGE_MS = 60_000;
 
 /** The unit without its links: it decides, acts and records. */
 export class Controller {
@@ -78,9 +75,7 @@ export class Controller {
       log: (type, value) => {
         const now = clock.uptime();
         const {position} = this.tracker;
-        const known =
-          position &&
-          (position.speedKmh === 0 || now - position.at <= EVENT_FIX_AGE_MS);
+        const known = position && now - position.at <= STALE_AFTER_MS;
         const {lat, lon} = known ? position : {lat: null, lon: null};
         report({kind: 'event', type, lat, lon, value: value ?? null}, now);
       },

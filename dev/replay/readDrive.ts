@@ -3,13 +3,14 @@ import * as z from 'zod';
 import type {DriveFix} from '../car/CarMotion';
 import {inTimeOrder, readTable} from './readTable';
 
-const metresPerSecond = z.number().optional();
+const decimal = z.string().min(1).transform(Number).pipe(z.number());
+const metresPerSecond = decimal.optional();
 
 const trackPointSchema = z.object({
-  lat: z.number(),
-  lon: z.number(),
+  lat: decimal,
+  lon: decimal,
   time: z.iso.datetime({offset: true, local: true}),
-  hdop: z.number().optional(),
+  hdop: decimal.optional(),
   // GPX 1.0 has a speed of its own; in 1.1 each maker puts it in an extension.
   speed: metresPerSecond,
   extensions: z
@@ -35,7 +36,7 @@ const gpxSchema = z.object({
 const xml = new XMLParser({
   ignoreAttributes: false,
   attributeNamePrefix: '',
-  parseAttributeValue: true,
+  parseTagValue: false,
   removeNSPrefix: true,
   isArray: name => ['trk', 'trkseg', 'trkpt'].includes(name),
 });
@@ -75,13 +76,18 @@ function readGpx(text: string): DriveFix[] {
 
 const readCsv = (text: string): DriveFix[] =>
   inTimeOrder(
-    readTable(text, ['t_ms', 'lat', 'lon'], ['speed_kmh', 'hdop']).map(row => ({
-      tMs: row.milliseconds('t_ms'),
-      lat: row.number('lat'),
-      lon: row.number('lon'),
-      speedKmh: row.optional('speed_kmh'),
-      hdop: row.optional('hdop'),
-    })),
+    readTable(text, ['t_ms', 'lat', 'lon'], ['speed_kmh', 'hdop'])
+      // A logger leaves the position empty while it has no fix.
+      .filter(
+        row => row.optional('lat') !== null || row.optional('lon') !== null,
+      )
+      .map(row => ({
+        tMs: row.milliseconds('t_ms'),
+        lat: row.number('lat'),
+        lon: row.number('lon'),
+        speedKmh: row.optional('speed_kmh'),
+        hdop: row.optional('hdop'),
+      })),
   );
 
 /** Reads a drive from GPX, or from CSV with `t_ms,lat,lon,speed_kmh,hdop`. */

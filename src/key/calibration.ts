@@ -5,8 +5,8 @@ export const CALIBRATION_MS = 15_000;
 
 const FEWEST_READINGS = 2 * AVERAGED_READINGS;
 const UNLOCK_MARGIN_DB = 2;
-/** Turning round, with the body between phone and car, costs about 20 dB. */
-const LOCK_GAP_DB = 22;
+/** Turning round, with the body between phone and car, costs 20 dB or more. */
+const LOCK_GAP_DB = 24;
 
 /** This phone's thresholds, from readings taken at the door. Null when there are too few. */
 export function calibrate(readings: number[]): Thresholds | null {

@@ -1,4 +1,4 @@
-import type {VehicleEvent} from '@fobless/protocol';
+import type {EventFilter, VehicleEvent} from '@fobless/protocol';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 
 /** Also reached while signed in, when the session has expired. */
@@ -11,7 +11,7 @@ export type TabRoutes = {
   Home: undefined;
   Map: undefined;
   Trips: undefined;
-  Alerts: undefined;
+  Alerts: {filter?: EventFilter} | undefined;
   /** `focus` names the field that the owner was sent to fill in. */
   Settings: {focus?: 'sosPhone' | 'proximityEnabled'} | undefined;
 };

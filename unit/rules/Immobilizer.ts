@@ -1,8 +1,7 @@
-import {Timer} from '@fobless/protocol';
+import {IMMOBILIZE_BELOW_KMH, Timer} from '@fobless/protocol';
 import {Durable} from '../storage/Durable';
 import type {RuleContext} from './RuleContext';
 
-const SAFE_KMH = 5;
 const SLOW_FOR_MS = 3000;
 /** Readings further apart than this say nothing of the time between them. */
 const READING_LIFE_MS = 6000;
@@ -50,7 +49,7 @@ export class Immobilizer {
   /** Takes the receiver's own speed, or null when it has none, which counts as moving. */
   onSpeed(speedKmh: number | null): void {
     const now = this.unit.clock.uptime();
-    if (speedKmh === null || speedKmh >= SAFE_KMH) {
+    if (speedKmh === null || speedKmh >= IMMOBILIZE_BELOW_KMH) {
       this.slow = null;
       if (speedKmh !== null) {
         this.rolling.start(READING_LIFE_MS);

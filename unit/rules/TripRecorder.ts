@@ -1,3 +1,4 @@
+import {distanceM, type LatLon} from '@fobless/protocol';
 import type {Step} from '../gps/Movement';
 import {Durable} from '../storage/Durable';
 import type {RuleContext} from './RuleContext';
@@ -20,14 +21,17 @@ export class TripRecorder {
   private startedAt = -Infinity;
   private lastPointAt: number | null = null;
   private unsaved: Step | null = null;
+  /** After a restart, the totals reach only as far as the last saved point. */
+  private resumeFrom: LatLon | null;
 
   constructor(private readonly unit: RuleContext) {
-    this.record = new Durable<{open: OpenTrip | null}>(unit.flash, 'trip', {
-      open: null,
-    });
+    this.record = new Durable<{
+      open: OpenTrip | null;
+      lastPoint: LatLon | null;
+    }>(unit.flash, 'trip', {open: null, lastPoint: null});
     this.open = this.record.value.open;
-    if (this.open) {
-      // Resumed after a restart: the way from the last saved place still counts.
+    this.resumeFrom = this.record.value.lastPoint;
+    if (this.resumeFrom) {
       this.lastPointAt = unit.clock.uptime() - POINT_GAP_MS;
     }
   }
@@ -51,18 +55,23 @@ export class TripRecorder {
 
   /** Drops the trip in progress without a word. */
   abandon(): void {
-    this.open = this.unsaved = this.lastPointAt = null;
-    this.record.update({open: null});
+    this.open = this.unsaved = this.lastPointAt = this.resumeFrom = null;
+    this.record.update({open: null, lastPoint: null});
   }
 
   onStep(step: Step): void {
-    if (!this.open || step.at < this.startedAt - START_AGE_MS) {
+    const {lastPointAt, resumeFrom} = this;
+    const outdated = resumeFrom
+      ? step.metres === 0
+      : step.at < this.startedAt - START_AGE_MS;
+    if (!this.open || outdated) {
       return;
     }
-    const {lastPointAt} = this;
+    const metres = resumeFrom ? distanceM(resumeFrom, step) : step.metres;
+    this.resumeFrom = null;
     this.open = {
       trip: this.open.trip,
-      distanceM: this.open.distanceM + (lastPointAt === null ? 0 : step.metres),
+      distanceM: this.open.distanceM + (lastPointAt === null ? 0 : metres),
       maxSpeedKmh: Math.max(this.open.maxSpeedKmh, step.speedKmh),
     };
     if (lastPointAt === null || step.at > lastPointAt) {
@@ -88,7 +97,7 @@ export class TripRecorder {
         {kind: 'point', ...totalsOf(open), lat, lon, speedKmh, limitKmh},
         this.lastPointAt,
       );
-      this.record.update({open});
+      this.record.update({open, lastPoint: {lat, lon}});
     }
   }
 }
