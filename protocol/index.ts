@@ -19,6 +19,7 @@ export * from './unit/link';
 export * from './unit/packets';
 export * from './unit/reports';
 export * from './unit/timing';
+export * from './api/checks';
 export * from './api/endpoints';
 export * from './api/errors';
 export * from './api/live';

@@ -4,6 +4,7 @@ import {channelSchema} from './state';
 
 export const COMMAND_TIMEOUT_MS = 10_000;
 export const REMOTE_START_MS = 10 * 60_000;
+export const IMMOBILIZE_BELOW_KMH = 5;
 
 export const commandTypeSchema = z.enum([
   'lock',

@@ -6,7 +6,7 @@ export const NICKNAME_MAX = 30;
 export const PLATE_MAX = 15;
 export const SPEED_LIMIT_KMH = {min: 20, max: 250} as const;
 export const UNLOCK_RSSI = {min: -100, max: -35} as const;
-export const LOCK_RSSI = {min: -122, max: -45} as const;
+export const LOCK_RSSI = {min: -124, max: -45} as const;
 /** The lock threshold lies at least this far below the unlock threshold. */
 export const MIN_THRESHOLD_GAP_DB = 10;
 export const MAX_KEYS_PER_VEHICLE = 8;
