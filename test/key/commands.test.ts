@@ -1,4 +1,3 @@
-import {ApiError} from '@fobless/protocol';
 import {RigPhone} from '../../dev/rig/RigPhone';
 import {Bench} from './Bench';
 

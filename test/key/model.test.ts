@@ -182,7 +182,7 @@ class World {
     phone.api.sendCommand = async ({id, type, expiresAt, proof}) => {
       const {send} = bench;
       const deadlineUptimeMs = expiresAt - this.unitStartedAt;
-      for (const _copy of [1, 2].filter(() => !this.lost())) {
+      for (let copies = this.lost() ? 0 : 2; copies > 0; copies -= 1) {
         clock.after(this.random(0, this.weather.delayMs), () =>
           send({
             type: 'command',
