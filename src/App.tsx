@@ -6,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import {Provider} from 'react-redux';
 import {ConfirmProvider} from './components/confirm/ConfirmProvider';
+import {CrashBoundary} from './components/CrashBoundary';
 import {PreferencesProvider} from './components/PreferencesProvider';
 import {ToastProvider} from './components/toast/ToastProvider';
 import {ServicesContext} from './hooks/useServices';
@@ -23,7 +24,9 @@ export function App({runtime}: {runtime: Runtime}) {
               <PreferencesProvider>
                 <ToastProvider>
                   <ConfirmProvider>
-                    <Navigation />
+                    <CrashBoundary crashes={runtime.services.crashes}>
+                      <Navigation />
+                    </CrashBoundary>
                   </ConfirmProvider>
                 </ToastProvider>
               </PreferencesProvider>

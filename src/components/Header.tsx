@@ -14,6 +14,9 @@ export interface HeaderProps {
   actions?: ReactNode;
 }
 
+/** A longer title is set smaller, so that a long nickname keeps to one line. */
+const LARGE_UP_TO = 20;
+
 export function Header({
   title,
   subtitle,
@@ -21,13 +24,14 @@ export function Header({
   leading = tab ? null : <BackButton />,
   actions,
 }: HeaderProps) {
+  const large = (tab || !leading) && title.length <= LARGE_UP_TO;
   return (
     <View style={styles.header}>
       {leading}
       <View style={styles.titles}>
         <Text
           role="heading"
-          variant={tab || !leading ? 'title' : 'heading'}
+          variant={large ? 'title' : 'heading'}
           numberOfLines={2}
           maxFontSizeMultiplier={1.3}>
           {title}

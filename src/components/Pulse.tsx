@@ -3,7 +3,7 @@ import Animated, {
   type SharedValue,
 } from 'react-native-reanimated';
 import {Circle, G} from 'react-native-svg';
-import {useTheme, type Tone} from '../theme';
+import {useTheme} from '../theme';
 import {useLoop} from './useLoop';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
@@ -20,8 +20,8 @@ function Ring({phase, lead}: {phase: SharedValue<number>; lead: number}) {
 }
 
 /** For use inside an Svg: a disc at the origin that sends out rings to a radius of 68. */
-export function Pulse({tone}: {tone: Tone}) {
-  const {solid, vivid} = useTheme().tones[tone];
+export function Pulse() {
+  const {solid, vivid} = useTheme().tones.accent;
   const phase = useLoop(2400);
   return (
     <>

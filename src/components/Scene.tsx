@@ -8,16 +8,16 @@ const [WIDTH, HEIGHT] = [220, 150];
 /** A road sign that carries an icon, in a small landscape. */
 export function Scene({icon, tone}: {icon: IconName; tone: Tone}) {
   const {colors, tones} = useTheme();
-  const {tint, vivid} = tones[tone];
+  const land = tones[tone === 'neutral' ? tone : 'accent'];
   return (
     <View aria-hidden style={styles.scene}>
       <Svg width={WIDTH} height={HEIGHT}>
-        <Path d="M58.5 134a76 76 0 1 1 103 0z" fill={tint} />
+        <Path d="M58.5 134a76 76 0 1 1 103 0z" fill={land.tint} />
         <G fill={colors.border}>
           <Path d="M14 62a8 8 0 0 1 3-15.4 12 12 0 0 1 23-1.5 8.5 8.5 0 0 1 3 16.9z" />
           <Path d="M172 38a6 6 0 0 1 2-11.7 9.5 9.5 0 0 1 18.4-1 6.4 6.4 0 0 1 2 12.7z" />
         </G>
-        <G fill={vivid} opacity={0.22}>
+        <G fill={land.vivid} opacity={0.22}>
           <Path d="M46 134a13 13 0 0 1 17-12.4 15 15 0 0 1 27 12.4z" />
           <Ellipse cx={172} cy={106} rx={12} ry={18} />
         </G>
@@ -32,7 +32,7 @@ export function Scene({icon, tone}: {icon: IconName; tone: Tone}) {
           cy={64}
           r={33}
           fill="none"
-          stroke={vivid}
+          stroke={tones[tone].vivid}
           strokeWidth={3}
         />
       </Svg>

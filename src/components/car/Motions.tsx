@@ -48,7 +48,7 @@ export function RunningEngine() {
         />
       ))}
       <G transform="translate(664 128) scale(1.25)">
-        <Pulse tone="accent" />
+        <Pulse />
         <Path
           d={ENGINE_SIGN}
           fill="none"

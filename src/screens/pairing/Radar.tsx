@@ -9,7 +9,7 @@ export function Radar() {
   return (
     <View aria-hidden style={styles.radar}>
       <Svg width={150} height={150} viewBox="-70 -70 140 140">
-        <Pulse tone="primary" />
+        <Pulse />
       </Svg>
       <View style={styles.icon}>
         <Icon name="bluetooth" size={30} color={colors.onSolid} />

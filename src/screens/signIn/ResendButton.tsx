@@ -1,6 +1,8 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {Button} from '../../components/Button';
+import {Text} from '../../components/Text';
 import {useToast} from '../../components/toast/useToast';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
@@ -30,17 +32,20 @@ export function ResendButton({email, onSent}: {email: string; onSent(): void}) {
     }
   }
 
-  return (
+  return leftMs > 0 ? (
+    <Text center tone="neutral" style={styles.wait}>
+      {t('signIn.code.resendIn', {time: format.countdown(leftMs)})}
+    </Text>
+  ) : (
     <Button
       variant="plain"
-      label={
-        leftMs > 0
-          ? t('signIn.code.resendIn', {time: format.countdown(leftMs)})
-          : t('signIn.code.resend')
-      }
-      disabled={leftMs > 0}
+      label={t('signIn.code.resend')}
       pending={isLoading}
       onPress={resend}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  wait: {paddingVertical: 14, fontVariant: ['tabular-nums']},
+});
