@@ -14,7 +14,7 @@ const TOWN_BOUNDS = LngLatBounds.fromLngLat(
   LngLat.convert(PARKING_PLACE),
   EXTENT_M,
 );
-const FILL = {position: 'absolute', inset: 0} as const;
+const FILL = {position: 'absolute', inset: 0, isolation: 'isolate'} as const;
 
 export function TownMap(props: MapViewProps & {tiles: boolean}) {
   const {dark, camera, lines, markers, interactive, tiles} = props;
@@ -73,8 +73,8 @@ export function TownMap(props: MapViewProps & {tiles: boolean}) {
   return (
     <div ref={container} style={FILL}>
       {map &&
-        markers.map(marker => (
-          <TownMarker key={marker.id} map={map} marker={marker} />
+        markers.map((marker, level) => (
+          <TownMarker key={marker.id} map={map} marker={marker} level={level} />
         ))}
     </div>
   );

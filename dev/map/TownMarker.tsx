@@ -9,13 +9,21 @@ function createPin(): Marker {
   return new Marker({element, subpixelPositioning: true});
 }
 
-export function TownMarker({map, marker}: {map: MapLibre; marker: MapMarker}) {
+interface Props {
+  map: MapLibre;
+  marker: MapMarker;
+  /** Higher ones lie on top. */
+  level: number;
+}
+
+export function TownMarker({map, marker, level}: Props) {
   const [pin] = useState(createPin);
   const {lat, lon} = marker.at;
 
   useLayoutEffect(() => {
     pin.setLngLat({lat, lon});
-  }, [pin, lat, lon]);
+    pin.getElement().style.zIndex = String(level);
+  }, [pin, lat, lon, level]);
 
   useLayoutEffect(() => {
     pin.addTo(map);

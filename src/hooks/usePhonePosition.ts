@@ -1,9 +1,8 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState} from 'react';
 import type {PhonePosition} from '../services/PhoneLocation';
+import {useInView} from './useInView';
 import {usePermissions} from './usePermissions';
 import {useServices} from './useServices';
-import {useAppSelector} from './useStore';
 
 export type PhoneWhereabouts =
   | {status: 'found'; position: PhonePosition}
@@ -13,8 +12,7 @@ export type PhoneWhereabouts =
 export function usePhonePosition(): PhoneWhereabouts {
   const {location} = useServices();
   const granted = usePermissions().statuses.location === 'granted';
-  const foreground = useAppSelector(state => state.phone.foreground);
-  const watching = useIsFocused() && foreground && granted;
+  const watching = useInView() && granted;
   const [phone, setPhone] = useState<PhoneWhereabouts>({status: 'locating'});
 
   useEffect(() => {

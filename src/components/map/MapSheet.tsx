@@ -4,9 +4,12 @@ import BottomSheet, {
 } from '@gorhom/bottom-sheet';
 import {useMemo, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View, type LayoutChangeEvent} from 'react-native';
+import {useWindowDimensions, View, type LayoutChangeEvent} from 'react-native';
 import {makeStyles, radius, space} from '../../theme';
 import {Touchable} from '../Touchable';
+
+/** However large the text, some map stays in view. */
+const MAX_RESTING_SHARE = 0.55;
 
 interface Props {
   summary: ReactNode;
@@ -31,12 +34,13 @@ export function MapSheet(props: Props) {
   const sheet = useRef<BottomSheet>(null);
   const [open, setOpen] = useState(false);
   const snapPoints = useMemo(() => [restingHeight || 1], [restingHeight]);
+  const restingLimit = useWindowDimensions().height * MAX_RESTING_SHARE;
   const clearance = {paddingBottom: Math.max(bottomInset, space.lg)};
 
   const measure = ({nativeEvent: {layout}}: LayoutChangeEvent) => {
     // A screen that another covers may be laid out with no height.
     if (layout.height > 0) {
-      props.onRestingHeight(Math.round(layout.height));
+      props.onRestingHeight(Math.round(Math.min(layout.height, restingLimit)));
     }
   };
 
@@ -52,7 +56,7 @@ export function MapSheet(props: Props) {
       handleComponent={null}
       backgroundComponent={Background}
       onChange={index => setOpen(index > 0)}>
-      <BottomSheetScrollView>
+      <BottomSheetScrollView testID="map-sheet">
         <View
           onLayout={measure}
           style={[styles.part, styles.summary, clearance]}>

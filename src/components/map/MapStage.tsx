@@ -53,7 +53,11 @@ export function MapStage(props: Props) {
         <View style={[styles.header, {top}]}>
           <BackButton floating />
           <View style={styles.title}>
-            <Text variant="strong" role="heading" numberOfLines={1}>
+            <Text
+              variant="strong"
+              role="heading"
+              center
+              maxFontSizeMultiplier={1.3}>
               {title}
             </Text>
           </View>
@@ -86,9 +90,11 @@ const useStyles = makeStyles(({colors, shadow}) => ({
   },
   title: {
     flexShrink: 1,
-    paddingHorizontal: space.lg,
+    paddingHorizontal: space.md,
     paddingVertical: space.sm,
-    borderRadius: radius.round,
+    borderRadius: radius.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
     backgroundColor: colors.card,
     boxShadow: shadow,
   },

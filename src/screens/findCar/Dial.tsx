@@ -1,8 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import Svg, {Circle, G, Path, Text} from 'react-native-svg';
-import {CarMarker} from '../../components/map/CarMarker';
 import {PhoneDot} from '../../components/map/PhoneDot';
+import {Pin} from '../../components/map/Pin';
 import {compassPoint} from '../../components/map/position';
 import {fonts, useTheme} from '../../theme';
 import type {Way} from './wayToCar';
@@ -25,7 +25,7 @@ const TICKS = Array.from({length: 72}, (_, index) => {
 export function Dial({way}: {way?: Way}) {
   const {t} = useTranslation();
   const {colors, tones} = useTheme();
-  const size = Math.min(DRAWN_SIZE, useWindowDimensions().height * 0.36);
+  const size = Math.min(DRAWN_SIZE, useWindowDimensions().height * 0.32);
   const bearing = way?.bearing ?? null;
   const car = polar(bearing ?? 0, bearing === null ? 0 : size * 0.28);
   const atCar = {transform: [{translateX: car.x}, {translateY: car.y}]};
@@ -70,7 +70,12 @@ export function Dial({way}: {way?: Way}) {
       </View>
       {way && (
         <View style={[styles.mark, atCar]}>
-          <CarMarker heading={null} />
+          <Pin
+            label={t('map.carMarker')}
+            icon="car"
+            tone="primary"
+            size={20 + size / 12}
+          />
         </View>
       )}
     </View>

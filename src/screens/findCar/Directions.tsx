@@ -1,11 +1,11 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {Fact} from '../../components/map/Fact';
 import {
   compassPoint,
   coordinatesText,
   type CarPosition,
 } from '../../components/map/position';
-import {Card} from '../../components/Card';
 import {PositionBadge} from '../../components/map/PositionBadge';
 import {Skeleton} from '../../components/Skeleton';
 import {Text} from '../../components/Text';
@@ -42,22 +42,19 @@ interface Props {
 }
 
 export function Directions({vehicleId, car}: Props) {
+  const {t} = useTranslation();
   const phone = usePhonePosition();
   const way = phone.position && wayToCar(phone.position, car);
   return (
     <>
-      <Card style={styles.place}>
-        <PositionBadge vehicleId={vehicleId} position={car} />
-        <Text variant="label" tone="neutral" selectable>
-          {coordinatesText(car)}
-        </Text>
-      </Card>
       <PhoneNotice status={phone.status} />
       <View style={styles.middle}>
+        <PositionBadge vehicleId={vehicleId} position={car} />
         <Dial way={way} />
         {way && <WayInWords {...way} />}
         {phone.status === 'locating' && <Locating />}
       </View>
+      <Fact label={t('map.coordinates')} value={coordinatesText(car)} />
     </>
   );
 }
@@ -75,14 +72,11 @@ function Locating() {
 }
 
 const styles = StyleSheet.create({
-  place: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
+  middle: {
+    flexGrow: 1,
     alignItems: 'center',
-    justifyContent: 'space-between',
+    justifyContent: 'center',
     gap: space.sm,
-    padding: space.md,
   },
-  middle: {flexGrow: 1, justifyContent: 'center', gap: space.md},
   words: {alignItems: 'center', gap: space.xs},
 });

@@ -1,4 +1,3 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../components/IconButton';
@@ -6,6 +5,7 @@ import {frameAround} from '../../components/map/frames';
 import {MapStage} from '../../components/map/MapStage';
 import type {CarPosition} from '../../components/map/position';
 import {useMapStage} from '../../components/map/useMapStage';
+import {useInView} from '../../hooks/useInView';
 import {usePhonePosition} from '../../hooks/usePhonePosition';
 import {LiveDetails} from './LiveDetails';
 import {LiveMarkers} from './LiveMarkers';
@@ -27,7 +27,7 @@ export function LiveMap({position}: {position: CarPosition}) {
     () => frameAround(companion ? [{lat, lon}, companion] : [{lat, lon}]),
     [lat, lon, companion],
   );
-  const stage = useMapStage(frame, useIsFocused() ? FIX_INTERVAL_MS : 0);
+  const stage = useMapStage(frame, useInView() ? FIX_INTERVAL_MS : 0);
 
   const follow = (next: typeof subject) => {
     setSubject(next);

@@ -33,7 +33,7 @@ export function LiveSummary({car, phone, tiles}: Props) {
   return (
     <>
       <View style={styles.lead}>
-        <Text variant="title" role="heading" numberOfLines={1}>
+        <Text variant="heading" role="heading" numberOfLines={1}>
           {nickname}
         </Text>
         <View style={styles.chips}>

@@ -10,6 +10,9 @@ import type {StackRoutes} from '../../navigation/routes';
 import {useTripPointsQuery, useTripQuery} from '../../store/api/tripApi';
 import {Playback} from './playback/Playback';
 import {TripSummary} from './TripSummary';
+import {useTripPolling} from './useTripPolling';
+
+const YOUNG_TRIP_KM = 10;
 
 export function PlaybackScreen({
   route,
@@ -18,8 +21,13 @@ export function PlaybackScreen({
   const {id: vehicleId, nickname} = useVehicle();
   const {tripId} = route.params;
   const tripQuery = useTripQuery({vehicleId, tripId});
-  const pointsQuery = useTripPointsQuery({vehicleId, tripId});
   const trip = tripQuery.currentData;
+  // Each fetch brings every point, so only a trip that has barely begun is followed.
+  const young = trip?.endAt === null && trip.distanceKm < YOUNG_TRIP_KM;
+  const pointsQuery = useTripPointsQuery(
+    {vehicleId, tripId},
+    useTripPolling(young),
+  );
   const points = pointsQuery.currentData;
   const error = tripQuery.error ?? pointsQuery.error;
   const retry = () => Promise.all([tripQuery.refetch(), pointsQuery.refetch()]);

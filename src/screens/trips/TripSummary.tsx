@@ -4,8 +4,10 @@ import {StyleSheet, View} from 'react-native';
 import {Figures} from '../../components/map/Figures';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
+import {useTripQuery} from '../../store/api/tripApi';
 import {space} from '../../theme';
 import {TripEnds} from './TripEnds';
+import {useTripPolling} from './useTripPolling';
 
 function Totals({trip, until}: {trip: Trip; until: number}) {
   const {t} = useTranslation();
@@ -24,8 +26,13 @@ function Totals({trip, until}: {trip: Trip; until: number}) {
   );
 }
 
+/** The server announces a trip's start and end. Its growing totals have to be asked for. */
 function TotalsSoFar({trip}: {trip: Trip}) {
-  return <Totals trip={trip} until={useNow(1000)} />;
+  const {currentData = trip} = useTripQuery(
+    {vehicleId: trip.vehicleId, tripId: trip.id},
+    useTripPolling(true),
+  );
+  return <Totals trip={currentData} until={useNow(1000)} />;
 }
 
 export function TripSummary({trip}: {trip: Trip}) {

@@ -1,32 +1,44 @@
 import {RETENTION_DAYS} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {EmptyState} from '../../components/EmptyState';
+import {HistoryList} from '../../components/HistoryList';
 import {LoadFailure} from '../../components/LoadFailure';
 import {Screen} from '../../components/Screen';
 import {SkeletonList} from '../../components/SkeletonList';
+import {usePages} from '../../hooks/usePages';
 import {useVehicle} from '../../hooks/useVehicle';
+import {useTripsInfiniteQuery} from '../../store/api/tripApi';
 import {ShareTrips} from './share/ShareTrips';
-import {TripList} from './TripList';
-import {useTrips} from './useTrips';
+import {TripCard} from './TripCard';
 
 export function TripsScreen() {
   const {t} = useTranslation();
   const {id, nickname} = useVehicle();
-  const {trips, ...paging} = useTrips(id);
+  const pages = usePages(useTripsInfiniteQuery({vehicleId: id}));
   const header = {tab: true, title: t('tabs.Trips'), subtitle: nickname};
 
-  if (trips?.length) {
+  if (pages.items?.length) {
     return (
       <Screen {...header} scroll={false} actions={<ShareTrips />}>
-        <TripList key={id} trips={trips} {...paging} />
+        <HistoryList
+          key={id}
+          testID="trip-list"
+          pages={pages}
+          timeOf={trip => trip.startAt}
+          renderRow={trip => <TripCard trip={trip} />}
+          words={{
+            incomplete: t('trips.incomplete'),
+            end: t('trips.retention', {days: RETENTION_DAYS}),
+          }}
+        />
       </Screen>
     );
   }
   return (
-    <Screen {...header} onRefresh={paging.refresh}>
-      {paging.error ? (
-        <LoadFailure error={paging.error} onRetry={paging.refresh} />
-      ) : trips ? (
+    <Screen {...header} onRefresh={pages.refresh}>
+      {pages.error ? (
+        <LoadFailure error={pages.error} onRetry={pages.refresh} />
+      ) : pages.items ? (
         <EmptyState
           icon="map-marker-path"
           title={t('trips.emptyTitle')}

@@ -18,7 +18,7 @@ function listed(timeZone: string, starts: string[]) {
   });
   const trips = starts.map(start => ({startAt: Date.parse(start)}));
   return trips.flatMap(({startAt}, index) => [
-    ...(opensDay(trips, index, format)
+    ...(opensDay(trips[index], trips[index - 1], trip => trip.startAt, format)
       ? [format.day(startAt, NOW).replace(/^\D+/, '')]
       : []),
     format.time(startAt),
