@@ -45,9 +45,10 @@ const NONE: Believed = {fixes: [], overruled: false};
 
 /** Lets through only the fixes that a car could have produced. */
 export class FixFilter {
-  private last: TimedFix | null = null;
   /** Fixes that agree with each other and are not yet believed. */
   private doubted: TimedFix[] = [];
+
+  constructor(private last: TimedFix | null) {}
 
   add(fix: TimedFix): Believed {
     if (!isSound(fix)) {

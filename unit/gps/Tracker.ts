@@ -9,7 +9,7 @@ const SAVE_GAP_STANDING_MS = 60 * 60_000;
 
 /** Turns the receiver's fixes into the car's position, and remembers it for a restart under a roof. */
 export class Tracker {
-  private readonly filter = new FixFilter();
+  private readonly filter;
   /** Its `at` is a date, since uptime starts again. */
   private readonly record;
   private movement: Movement;
@@ -25,13 +25,14 @@ export class Tracker {
       {last: null},
     );
     const {last} = this.record.value;
-    this.movement = new Movement(
-      last && {
-        ...last,
-        speedKmh: 0,
-        at: hardware.clock.uptime() - Math.max(0, calendar.now() - last.at),
-      },
+    const before = last && {
+      ...last,
+      at: hardware.clock.uptime() - Math.max(0, calendar.now() - last.at),
+    };
+    this.filter = new FixFilter(
+      before && {...before, speedKmh: null, hdop: null},
     );
+    this.movement = new Movement(before && {...before, speedKmh: 0});
   }
 
   get position(): Position | null {

@@ -119,3 +119,17 @@ it('closes at the last good point when the fix is lost, and still delivers an al
   ]);
   expect(bench.state?.position).toMatchObject({lat: 48.001, ageS: 300});
 });
+
+it('does not count the way from a place that it remembers and cannot have come from', async () => {
+  bench = await Bench.start({gps: true});
+  await bench.wait(5);
+  bench.car.driveEarlier(
+    Array.from({length: 21}, (_, step) => ({
+      ...north(step - 9000, 80),
+      tMs: step * 5000,
+    })),
+  );
+  await bench.wait(0);
+  expect(bench.reportsOf('trip_end')).toMatchObject([{distanceM: 2224}]);
+  expect(lats()[0]).toBe(39);
+});
