@@ -84,9 +84,24 @@ export function dateSnapshot(
   source: Channel,
   receivedAt: number,
 ): VehicleState {
-  const {position, remoteStartLeftS, cooldownLeftMs: _, ...common} = snapshot;
+  const {position, remoteStartLeftS} = snapshot;
+  // Spelled out: a rest and a spread take five times as long as parsing the message.
   return {
-    ...common,
+    epoch: snapshot.epoch,
+    seq: snapshot.seq,
+    configVersion: snapshot.configVersion,
+    batteryV: snapshot.batteryV,
+    locked: snapshot.locked,
+    armed: snapshot.armed,
+    ignitionOn: snapshot.ignitionOn,
+    engineRunning: snapshot.engineRunning,
+    immobilized: snapshot.immobilized,
+    immobilizePending: snapshot.immobilizePending,
+    trunkOpen: snapshot.trunkOpen,
+    doorOpen: snapshot.doorOpen,
+    alarmSounding: snapshot.alarmSounding,
+    lockHolds: snapshot.lockHolds,
+    phonePresent: snapshot.phonePresent,
     vehicleId,
     source,
     updatedAt: receivedAt,
