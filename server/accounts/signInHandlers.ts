@@ -74,7 +74,7 @@ export const signInHandlers = (context: Context) =>
     },
 
     async requestSignInMail(input, {address}) {
-      await countTry(context, limits.triesFrom(context.settings, address));
+      await countTry(context, limits.mailsFrom(context.settings, address));
       await countTry(context, limits.mailsTo(context.settings, input.email));
       await enqueue(context.db, signInMailJob, input);
       return {};

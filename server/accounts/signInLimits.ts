@@ -8,9 +8,15 @@ import {MAIL_LIFE_S} from './signInMails';
 const HOUR_S = 3600;
 
 export const triesFrom = (settings: Settings, address: string): Limit => ({
-  key: ['address', address],
+  key: ['tries from', address],
   max: settings.signInsPerHour,
   windowS: HOUR_S,
+});
+
+/** Counted apart from tries, which a stranger on the owner's network may have used up. */
+export const mailsFrom = (settings: Settings, address: string): Limit => ({
+  ...triesFrom(settings, address),
+  key: ['mails from', address],
 });
 
 const USE_MAIL = 'Too many wrong passwords. Sign in by e-mail, or try later.';

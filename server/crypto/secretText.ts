@@ -12,7 +12,8 @@ function looksRandom(bytes: Uint8Array): boolean {
 export const secretTextSchema = (message: string) =>
   z
     .string()
-    .regex(/^([0-9a-f]{64}|[\w+/-]{43}=?)$/i, message)
+    // Hex that was cut short must not pass for base64.
+    .regex(/^([0-9a-f]{64}|(?![0-9a-f]*$)[\w+/-]{43}=?)$/i, message)
     .transform((text): Uint8Array =>
       Buffer.from(text, text.length === 64 ? 'hex' : 'base64'),
     )

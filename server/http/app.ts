@@ -10,7 +10,7 @@ import {
   validatorCompiler,
 } from 'fastify-type-provider-zod';
 import type {Settings} from '../settings/settings';
-import {MAX_BODY_BYTES, sendFailure} from './failures';
+import {MAX_BODY_BYTES, sendFailure, sendSocketFailure} from './failures';
 
 const RECEIVE_TIMEOUT_MS = 30_000;
 
@@ -25,7 +25,7 @@ export async function createApp(
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: RECEIVE_TIMEOUT_MS,
     frameworkErrors: sendFailure,
-    // A request that arrives during a stop is served, and its connection closed.
+    clientErrorHandler: sendSocketFailure,
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -34,8 +34,12 @@ export async function createApp(
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', {message: 'There is no such route.'});
   });
-  app.addHook('onRequest', (_request, reply, done) => {
+  app.addHook('onSend', (_request, reply, _payload, done) => {
     reply.header('cache-control', 'no-store');
+    // Kept alive, the connection of a request in progress would hold up a stop.
+    if (!app.server.listening) {
+      reply.header('connection', 'close');
+    }
     done();
   });
 

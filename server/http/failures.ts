@@ -1,3 +1,5 @@
+import {STATUS_CODES} from 'node:http';
+import type {Socket} from 'node:net';
 import {ApiError} from '@fobless/protocol';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
 import {isOutage} from '../database/faults';
@@ -40,4 +42,18 @@ export function sendFailure(
     reply.header('retry-after', failure.retryAfterS);
   }
   reply.status(status).send(failure);
+}
+
+/** The same for what Node could not read as a request. */
+export function sendSocketFailure({code}: {code: string}, socket: Socket) {
+  const {status, failure} = new ApiError(
+    code === 'HPE_HEADER_OVERFLOW' ? 'too_large' : 'invalid_input',
+  );
+  const body = JSON.stringify(failure);
+  if (socket.writable) {
+    socket.write(
+      `HTTP/1.1 ${status} ${STATUS_CODES[status]}\r\nConnection: close\r\nContent-Type: application/json\r\nContent-Length: ${body.length}\r\n\r\n${body}`,
+    );
+  }
+  socket.destroy();
 }

@@ -1,5 +1,11 @@
+import {EventEmitter} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
-import {parseCronItems, run, type RunnerOptions} from 'graphile-worker';
+import {
+  parseCronItems,
+  run,
+  type RunnerOptions,
+  type WorkerEvents,
+} from 'graphile-worker';
 import type {Context} from '../context';
 import {createPool} from '../database/database';
 import type {Job} from './job';
@@ -12,7 +18,7 @@ const optionsFor = (context: Context, jobs: Job[]): RunnerOptions => ({
   logger: queueLogger(context.log),
   concurrency: CONCURRENT_JOBS,
   noHandleSignals: true,
-  // Only batched results are written again after a lost connection.
+  // Unbatched, a result that cannot be written would end the process.
   preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
   taskList: Object.fromEntries(
     jobs.map(job => [
@@ -39,20 +45,30 @@ export function startWorker(
   const pgPool = createPool(settings.databaseUrl, CONCURRENT_JOBS, log);
   const stopping = new AbortController();
   const {signal} = stopping;
+  let workerId: string | undefined;
 
   async function runUntilItEnds() {
-    const runner = await run({...optionsFor(context, jobs), pgPool});
-    const stop = () => runner.stop().catch(err => log.debug({err}));
+    if (workerId) {
+      await pgPool.query('select graphile_worker.force_unlock_workers($1)', [
+        [workerId],
+      ]);
+    }
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:create', ({workerPool}) => (workerId = workerPool.id));
+    const runner = await run({...optionsFor(context, jobs), pgPool, events});
+    // It rejects only when the runner is stopping already.
+    const stop = () => runner.stop().catch(() => {});
     if (signal.aborted) {
       await stop();
     }
+    events.once('worker:getJob:error', stop);
     signal.addEventListener('abort', stop);
     await runner.promise.finally(() =>
       signal.removeEventListener('abort', stop),
     );
   }
 
-  // The queue gives up during a long database outage, so it is started again.
+  // A runner may not recover from a database outage, so a new one takes over its jobs.
   async function keepRunning() {
     while (!signal.aborted) {
       await runUntilItEnds().catch(err => log.warn({err}, 'job queue stopped'));

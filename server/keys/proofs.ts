@@ -5,6 +5,7 @@ import {
   phoneSecret,
   type KeyProof,
   type ProofAction,
+  type ProofFault,
 } from '@fobless/protocol';
 import type {Context} from '../context';
 import {nodeCrypto} from '../crypto/nodeCrypto';
@@ -19,7 +20,7 @@ export async function checkProof(
   vehicleId: string,
   action: ProofAction,
   proof: KeyProof,
-): Promise<null | 'key_not_recognised' | 'proof_expired'> {
+): Promise<ProofFault> {
   const now = Date.now();
   const key = await db
     .selectFrom('vehicleKeys')

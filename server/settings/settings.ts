@@ -88,9 +88,10 @@ export function readSettings(
   if (result.success) {
     return result.data;
   }
-  const faults = result.error.issues.map(({path, message}) => {
+  const faults = result.error.issues.map(({path, code, message}) => {
     const name = String(path[0]);
-    return `${name} ${name in given ? message : 'is not set'}`;
+    const isMissing = code !== 'custom' && !(name in given);
+    return `${name} ${isMissing ? 'is not set' : message}`;
   });
   throw new OperatorError([...new Set(faults)].join('\n'));
 }

@@ -3,19 +3,10 @@ import Papa from 'papaparse';
 import * as z from 'zod';
 import {secretTextSchema} from '../crypto/secretText';
 import {OperatorError} from '../OperatorError';
+import {csvRows} from './csvRows';
 import type {FactoryUnit} from './factorySecrets';
 
-const SEPARATORS = [',', ';', '\t', '|'];
-const MAX_TITLE_ROWS = 50;
 const MAX_FAULTS_SHOWN = 20;
-
-/** Matched against a heading's letters alone, in lower case. */
-const HEADINGS = {
-  serial: /^(unit)?serial(number|no)?$/,
-  code: /^(pairing)?code$/,
-  secret: /^(factory)?secret(hex|base)?$/,
-};
-
 const AS_TEXT = 'Format the column as text, and fill it again from the source.';
 const EXPONENT = /^\d([.,]\d+)?E\+\d+$/i;
 
@@ -53,101 +44,70 @@ const rowSchema = z.object({
   ),
 });
 
-const isHeading = (pattern: RegExp) => (text: string) =>
-  pattern.test(
-    text
-      .normalize('NFKC')
-      .toLowerCase()
-      .replace(/[^a-z]/g, ''),
-  );
+type Row = {row: number; unit: FactoryUnit};
+type Fault = [row: number, message: string];
 
-const isHeader = (cells: string[]) =>
-  Object.values(HEADINGS).every(pattern => cells.some(isHeading(pattern)));
-
-function columnOf(header: string[], name: keyof typeof HEADINGS): number {
-  const matches = isHeading(HEADINGS[name]);
-  if (header.filter(matches).length > 1) {
-    throw new OperatorError(`The file has more than one ${name} column.`);
-  }
-  return header.findIndex(matches);
-}
-
-/** The separator is the one under which a header row appears. */
-function readTable(text: string) {
-  const parse = (delimiter: string, preview = 0) =>
-    Papa.parse<string[]>(text, {delimiter, preview});
-  const separator = SEPARATORS.find(candidate =>
-    parse(candidate, MAX_TITLE_ROWS).data.some(isHeader),
-  );
-  if (!separator) {
-    throw new OperatorError(
-      'The file has no header row with the columns serial, code and secret. It must be saved as CSV in UTF-8.',
-    );
-  }
-  const {data, errors} = parse(separator);
-  if (errors[0]) {
-    throw new OperatorError(
-      `Row ${(errors[0].row ?? 0) + 1}: ${errors[0].message}.`,
-    );
-  }
-  return data;
-}
-
-/** Yields the rows under a header, numbered as a spreadsheet shows them. Joined files have several headers. */
-function* rowsOf(table: string[][]) {
-  let columns: number[] | undefined;
-  for (const [index, cells] of table.entries()) {
-    if (isHeader(cells)) {
-      columns = (['serial', 'code', 'secret'] as const).map(name =>
-        columnOf(cells, name),
-      );
-    } else if (columns && cells.some(text => text.trim())) {
-      const [serial, code, secret] = columns.map(column => cells[column]);
-      yield {row: index + 1, values: {serial, code, secret}};
+function* repeats(rows: Row[]): Iterable<Fault> {
+  const firstRowOf = new Map<string, number>();
+  for (const {row, unit} of rows) {
+    const values = {serial: unit.serial, secret: toHex(unit.secret)};
+    for (const [name, value] of Object.entries(values)) {
+      const first = firstRowOf.get(value);
+      if (first) {
+        yield [row, `The ${name} is also in row ${first}.`];
+        break;
+      }
+      firstRowOf.set(value, row);
     }
   }
 }
 
 /** Digits-only serials of different lengths are what is left when a spreadsheet drops zeros. */
-function lostZerosOfSerials(rowOf: Map<string, number>): string[] {
-  const numeric = [...rowOf].filter(([serial]) => /^\d+$/.test(serial));
-  const width = numeric.reduce((most, [{length}]) => Math.max(most, length), 0);
+function shortenedSerials(rows: Row[]): Fault[] {
+  const numeric = rows.filter(({unit}) => /^\d+$/.test(unit.serial));
+  const width = numeric.reduce(
+    (most, {unit}) => Math.max(most, unit.serial.length),
+    0,
+  );
   return numeric
-    .filter(([serial]) => serial.length < width)
-    .map(
-      ([, row]) =>
-        `Row ${row}: The serial is shorter than others: a spreadsheet may have dropped its leading zeros. ${AS_TEXT}`,
-    );
+    .filter(({unit}) => unit.serial.length < width)
+    .map(({row}) => [
+      row,
+      `The serial is shorter than others: a spreadsheet may have dropped its leading zeros. ${AS_TEXT}`,
+    ]);
+}
+
+function refuse(faults: Fault[]): never {
+  const shown = faults
+    .sort(([a], [b]) => a - b)
+    .slice(0, MAX_FAULTS_SHOWN)
+    .map(([row, message]) => `Row ${row}: ${message}\n`);
+  const more = faults.length - shown.length;
+  throw new OperatorError(
+    `${shown.join('')}${more > 0 ? `And ${more} more. ` : ''}Nothing was added.`,
+  );
 }
 
 /** Gives every unit in the file, or throws with the rows at fault. No message quotes a secret. */
 export function readFactoryCsv(text: string): FactoryUnit[] {
-  const units: FactoryUnit[] = [];
-  const rowOf = new Map<string, number>();
-  let faults: string[] = [];
-  for (const {row, values} of rowsOf(readTable(text.replace(/\r\n?/g, '\n')))) {
+  const rows: Row[] = [];
+  const unreadable: Fault[] = [];
+  for (const {row, values} of csvRows(text)) {
     const {data: unit, error} = rowSchema.safeParse(values);
     if (error) {
-      faults.push(...error.issues.map(({message}) => `Row ${row}: ${message}`));
-    } else if (rowOf.has(unit.serial)) {
-      faults.push(
-        `Row ${row}: The serial ${unit.serial} is also in row ${rowOf.get(unit.serial)}.`,
-      );
+      error.issues.forEach(({message}) => unreadable.push([row, message]));
     } else {
-      rowOf.set(unit.serial, row);
-      units.push(unit);
+      rows.push({row, unit});
     }
   }
-  faults = faults.concat(lostZerosOfSerials(rowOf));
+  const faults = [...unreadable, ...repeats(rows), ...shortenedSerials(rows)];
   if (faults.length > 0) {
-    const more = faults.splice(MAX_FAULTS_SHOWN).length;
-    const closing = `${more > 0 ? `And ${more} more. ` : ''}Nothing was added.`;
-    throw new OperatorError([...faults, closing].join('\n'));
+    refuse(faults);
   }
-  if (units.length === 0) {
+  if (rows.length === 0) {
     throw new OperatorError('The file has no units under its header row.');
   }
-  return units;
+  return rows.map(({unit}) => unit);
 }
 
 export const writeFactoryCsv = (units: FactoryUnit[]): string =>

@@ -1,7 +1,5 @@
 import {
-  ApiError,
-  hasThresholdGap,
-  MIN_THRESHOLD_GAP_DB,
+  requireThresholdGap,
   type Vehicle,
   type VehicleSettings,
 } from '@fobless/protocol';
@@ -24,12 +22,7 @@ export const changeVehicle = (
 ): Promise<Vehicle> =>
   inTransaction(context, async tx => {
     const unit = await lockUnitOf(tx, vehicle);
-    if (!hasThresholdGap({...unit.vehicle, ...changes})) {
-      throw new ApiError('invalid_input', {
-        field: 'lockRssi',
-        message: `The lock threshold lies at least ${MIN_THRESHOLD_GAP_DB} dB below the unlock threshold.`,
-      });
-    }
+    requireThresholdGap({...unit.vehicle, ...changes});
     await tx.db
       .updateTable('vehicles')
       .set(changes)

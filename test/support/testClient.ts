@@ -93,7 +93,13 @@ export async function signIn(
   phone = newPhone(),
 ) {
   const login = {email, password: PASSWORD};
-  await createAccount(context, login);
+  const {rowCount} = await context.pool.query(
+    'select from accounts where email = $1 and password_hash is not null',
+    [email],
+  );
+  if (!rowCount) {
+    await createAccount(context, login);
+  }
   const session = await clientOf(url).signInWithPassword({
     ...login,
     phone,

@@ -1,5 +1,5 @@
 import {randomBytes} from 'node:crypto';
-import {Client} from 'pg';
+import {Client, type Pool} from 'pg';
 
 /** Runs one statement on the server at DATABASE_URL, outside any test's database. */
 export async function administer(statement: string) {
@@ -23,4 +23,28 @@ export async function createTestDatabase() {
     url: url.href,
     drop: () => administer(`drop database if exists ${name} with (force)`),
   };
+}
+
+/** Every row of every table as text, with bytes in hex: what a stolen backup would show. */
+export async function everythingIn(pool: Pool): Promise<string> {
+  const {rows: tables} = await pool.query(`
+    select format('%I.%I', schemaname, tablename) as name from pg_tables
+    where schemaname in ('public', 'graphile_worker')`);
+  const {rows} = await pool.query(
+    tables.map(({name}) => `select t::text from ${name} t`).join(' union all '),
+  );
+  return rows.map(({t}) => t).join('\n');
+}
+
+/** Cuts every connection to a test's database, and refuses new ones until `work` is done. */
+export async function duringOutage(name: string, work: () => Promise<void>) {
+  await administer(`alter database ${name} allow_connections false`);
+  try {
+    await administer(
+      `select pg_terminate_backend(pid) from pg_stat_activity where datname = '${name}'`,
+    );
+    await work();
+  } finally {
+    await administer(`alter database ${name} allow_connections true`);
+  }
 }

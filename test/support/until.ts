@@ -7,8 +7,8 @@ export async function until<Value>(
   read: () => Value | Falsy | Promise<Value | Falsy>,
   limitMs = 40_000,
 ): Promise<Value> {
-  const deadline = Date.now() + limitMs;
-  while (Date.now() < deadline) {
+  const deadline = performance.now() + limitMs;
+  while (performance.now() < deadline) {
     const value = await read();
     if (value) {
       return value;
