@@ -46,6 +46,11 @@ const useStyles = makeStyles(({colors, tones, shadow}) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  floating: {backgroundColor: colors.card, boxShadow: shadow},
+  floating: {
+    backgroundColor: colors.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    boxShadow: shadow,
+  },
   filled: {backgroundColor: tones.primary.solid},
 }));

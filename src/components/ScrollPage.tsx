@@ -26,6 +26,8 @@ export function ScrollPage({
     <ScrollView
       {...scrollProps}
       ref={ref}
+      // A page with no control on it can then be scrolled from a keyboard.
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.fill}
       refreshControl={refreshControl}>

@@ -10,11 +10,11 @@ import {makeStyles, radius, space} from '../theme';
 import type {TabRoutes} from './routes';
 
 const ICONS = {
-  Home: {active: 'home-variant', idle: 'home-variant-outline'},
-  Map: {active: 'map-marker', idle: 'map-marker-outline'},
-  Trips: {active: 'road-variant', idle: 'road'},
-  Alerts: {active: 'bell', idle: 'bell-outline'},
-  Settings: {active: 'cog', idle: 'cog-outline'},
+  Home: 'home-variant',
+  Map: 'map',
+  Trips: 'navigation-variant',
+  Alerts: 'bell',
+  Settings: 'cog',
 } as const;
 
 export function TabBar({state, navigation, insets}: BottomTabBarProps) {
@@ -52,7 +52,7 @@ export function TabBar({state, navigation, insets}: BottomTabBarProps) {
             <View style={[styles.indicator, active && styles.lit]} />
             <View>
               <Icon
-                name={ICONS[name][active ? 'active' : 'idle']}
+                name={active ? ICONS[name] : `${ICONS[name]}-outline`}
                 tone={tone}
                 size={24}
               />
