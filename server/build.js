@@ -5,6 +5,7 @@ buildSync({
   absWorkingDir: __dirname,
   entryPoints: {main: 'main.ts', cli: 'cli/main.ts'},
   outdir: 'dist',
+  tsconfig: 'tsconfig.json',
   bundle: true,
   platform: 'node',
   target: 'node20',

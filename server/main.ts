@@ -1,3 +1,5 @@
+// First, so that every schema is compiled: checking units' messages is much of the server's work.
+import 'zod/compile';
 import {exitWith} from './OperatorError';
 import {startServer} from './server';
 import {readSettings} from './settings/settings';
