@@ -4,6 +4,7 @@ import {
   phoneSecret,
   type KeyProof,
   type ProofAction,
+  type ProofFault,
 } from '@fobless/protocol';
 import {refuse, type Backend} from './backend';
 import {identityOf, liveKeysOf, unitOf} from './lookups';
@@ -15,7 +16,7 @@ export function proofFault(
   vehicle: VehicleRow,
   action: ProofAction,
   proof: KeyProof,
-): 'key_not_recognised' | 'proof_expired' | null {
+): ProofFault {
   const {clock, crypto} = backend;
   const key = liveKeysOf(vehicle).find(({keyId}) => keyId === proof.keyId);
   const unit = identityOf(unitOf(backend, vehicle));

@@ -10,7 +10,7 @@ const vehicleId = '5f0c4b0e-6f0a-4d7e-9a55-0c2f6f1d2a11';
 
 const server = createServer();
 beforeAll(() => once(server.listen(0, '127.0.0.1'), 'listening'));
-afterAll(() => void server.close().closeAllConnections());
+afterAll(() => server.close().closeAllConnections());
 
 function apiOn(listener: RequestListener, path = '') {
   server.removeAllListeners('request').on('request', listener);

@@ -1,8 +1,7 @@
 import {
   ApiError,
-  isBluetoothOnly,
-  isLiveDeadline,
   needsKey,
+  objectionTo,
   type CheckedInputOf,
   type Command,
   type CommandError,
@@ -21,29 +20,6 @@ const failed = (error: CommandError): Outcome => ({
   error,
 });
 
-function faultOf(
-  backend: Backend,
-  vehicle: VehicleRow,
-  {id, type, expiresAt, proof}: Request,
-): CommandError | null {
-  if (isBluetoothOnly(type)) {
-    return 'bluetooth_only';
-  }
-  if (!isLiveDeadline(expiresAt, backend.clock.now())) {
-    return 'expired';
-  }
-  if (!needsKey(type)) {
-    return null;
-  }
-  if (!proof) {
-    return 'key_required';
-  }
-  return (
-    proofFault(backend, vehicle, `${type}/${id}`, {...proof, expiresAt}) &&
-    'key_not_recognised'
-  );
-}
-
 async function carryOut(
   backend: Backend,
   vehicle: VehicleRow,
@@ -51,11 +27,13 @@ async function carryOut(
 ): Promise<Outcome> {
   const {clock, commandMode, onlineUnits} = backend;
   const {id, type, expiresAt, proof} = request;
-  const unit = onlineUnits.get(vehicle.facts.unitSerial);
   const fault =
     commandMode.get() === 'refuse'
       ? 'rejected'
-      : faultOf(backend, vehicle, request);
+      : await objectionTo(request, clock.now(), (...claim) =>
+          proofFault(backend, vehicle, ...claim),
+        );
+  const unit = onlineUnits.get(vehicle.facts.unitSerial);
   if (fault || !unit) {
     return failed(fault ?? 'car_offline');
   }

@@ -1,8 +1,4 @@
-import {
-  ApiError,
-  hasThresholdGap,
-  MIN_THRESHOLD_GAP_DB,
-} from '@fobless/protocol';
+import {requireThresholdGap} from '@fobless/protocol';
 import type {Backend, Handlers} from '../backend';
 import {asStatus, asVehicle, unitOf, vehiclesOf} from '../lookups';
 import {requireProof} from '../proofs';
@@ -33,12 +29,7 @@ export const vehicleHandlers = {
   readStatus: (backend, _input, {vehicle}) => asStatus(backend, vehicle),
 
   saveSettings(backend, {vehicleId: _, ...settings}, {vehicle}) {
-    if (!hasThresholdGap({...vehicle.facts, ...settings})) {
-      throw new ApiError('invalid_input', {
-        field: 'lockRssi',
-        message: `The lock threshold lies at least ${MIN_THRESHOLD_GAP_DB} dB below the unlock threshold.`,
-      });
-    }
+    requireThresholdGap({...vehicle.facts, ...settings});
     return change(backend, vehicle, {...settings, setupDone: true});
   },
 

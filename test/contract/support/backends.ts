@@ -1,6 +1,6 @@
 import {randomBytes} from 'node:crypto';
 import {createAccount} from '@fobless/server';
-import WebSocket from 'ws';
+import {WebSocket} from 'ws';
 import {MemoryApi} from '../../../dev/api/MemoryApi';
 import type {Uplink} from '../../../dev/car/simulatedUplink';
 import {webSocketUplink} from '../../../dev/car/webSocketUplink';
