@@ -1,47 +1,48 @@
-import {StyleSheet, View} from 'react-native';
-import Svg, {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
+import {View} from 'react-native';
 import {Car} from '../../components/car/Car';
-import {CANVAS} from '../../components/car/shapes';
-import {useTheme} from '../../theme';
+import {Icon} from '../../components/Icon';
+import {makeStyles, radius, space} from '../../theme';
 
-const FIGURE = `M388 112h24c19 0 29 11 31 29l6 76c1 12-15 14-17 2l-4-42-1 62-5 118
-  c-1 13-19 13-19 0l-3-104-3 104c0 13-18 13-19 0l-5-118-1-62-4 42
-  c-2 12-18 10-17-2l6-76c2-18 12-29 31-29z`;
-const WAVES = 'M462 208a52 52 0 0 1 0 56M482 194a76 76 0 0 1 0 84';
-
-/** The owner at the car's door, with the phone in a pocket. */
+/** The car, and the owner's phone sending at its door. */
 export function AtTheDoor() {
-  const {colors, tones} = useTheme();
+  const styles = useStyles();
   return (
     <View aria-hidden style={styles.picture}>
-      <Car state={null} height={160} />
-      <Svg width="100%" height="100%" viewBox={CANVAS} style={styles.owner}>
-        <Ellipse cx={400} cy={368} rx={58} ry={9} fill={colors.border} />
-        <G fill={tones.accent.vivid} stroke={colors.background} strokeWidth={5}>
-          <Circle cx={400} cy={82} r={24} />
-          <Path d={FIGURE} />
-        </G>
-        <Rect
-          x={406}
-          y={222}
-          width={15}
-          height={27}
-          rx={4}
-          fill={colors.onSolid}
-        />
-        <Path
-          d={WAVES}
-          fill="none"
-          stroke={tones.good.vivid}
-          strokeWidth={7}
-          strokeLinecap="round"
-        />
-      </Svg>
+      <Car state={null} height={150} />
+      <View style={styles.spot}>
+        <View style={[styles.wave, styles.far]} />
+        <View style={[styles.wave, styles.near]} />
+        <View style={styles.phone}>
+          <Icon name="cellphone-key" tone="accent" size={26} />
+        </View>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  picture: {width: '100%'},
-  owner: {position: 'absolute'},
-});
+const useStyles = makeStyles(({colors, tones, shadow}) => ({
+  // The car's drawing keeps room above the roof for an open trunk.
+  picture: {alignItems: 'center', width: '100%', marginTop: -3 * space.lg},
+  spot: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    width: 104,
+    height: 104,
+    marginTop: -72,
+  },
+  wave: {
+    position: 'absolute',
+    borderRadius: radius.round,
+    backgroundColor: tones.accent.vivid,
+  },
+  far: {width: 104, height: 104, opacity: 0.12},
+  near: {width: 78, height: 78, opacity: 0.22},
+  phone: {
+    padding: 11,
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: tones.accent.vivid,
+    backgroundColor: colors.card,
+    boxShadow: shadow,
+  },
+}));

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Lead} from '../../components/Lead';
 import {Screen} from '../../components/Screen';
+import {useScrollReset} from '../../hooks/useScrollReset';
 import {useThresholds} from '../../hooks/useThresholds';
 import {useVehicle} from '../../hooks/useVehicle';
 import {CALIBRATION_MS} from '../../key/calibration';
@@ -21,6 +22,7 @@ export function CalibrationScreen() {
   const {attempt, connected, start, clear} = useCalibration(vehicle);
   const running = attempt !== null && 'secondsLeft' in attempt;
   const done = attempt?.stage === 'done';
+  const scrollRef = useScrollReset(attempt?.stage);
 
   function mainAction() {
     if (running) {
@@ -38,6 +40,7 @@ export function CalibrationScreen() {
     <Screen
       title={t('calibration.title')}
       subtitle={vehicle.nickname}
+      scrollRef={scrollRef}
       footer={<Button {...mainAction()} />}>
       {!connected && !done && <NoLinkNotice vehicle={vehicle} />}
       {attempt ? (

@@ -65,5 +65,5 @@ const styles = StyleSheet.create({
     height: SIZE,
   },
   drawing: {position: 'absolute', transform: [{rotate: '-90deg'}]},
-  count: {fontSize: 52, lineHeight: 58, fontVariant: ['tabular-nums']},
+  count: {fontSize: 52, lineHeight: 58},
 });

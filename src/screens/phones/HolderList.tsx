@@ -30,7 +30,11 @@ export function HolderList({vehicleId, holders}: Props) {
           most: MAX_KEYS_PER_VEHICLE,
         })}>
         {live.map(holder => (
-          <HolderRow key={holder.keyId} holder={holder} />
+          <HolderRow
+            key={holder.keyId}
+            holder={holder}
+            isLast={live.length === 1}
+          />
         ))}
         {live.length === 0 && (
           <Row icon="cellphone-off" tone="neutral" title={t('phones.none')} />
@@ -47,6 +51,22 @@ export function HolderList({vehicleId, holders}: Props) {
               detail={t('settings.waiting')}
             />
           ))}
+        </Section>
+      )}
+      {live[0]?.isThisPhone && (
+        <Section title={t('phones.help')}>
+          <Row
+            icon="key-plus"
+            tone="accent"
+            title={t('phones.add')}
+            detail={t('phones.addDetail')}
+          />
+          <Row
+            icon="cellphone-remove"
+            tone="accent"
+            title={t('phones.lost')}
+            detail={t('phones.lostDetail')}
+          />
         </Section>
       )}
     </>

@@ -8,8 +8,13 @@ import {useNow} from '../../hooks/useNow';
 import {useOutcomeToast} from '../../hooks/useOutcomeToast';
 import {useRemovePhoneMutation} from '../../store/api/vehicleApi';
 
+interface Props {
+  holder: KeyHolder;
+  isLast: boolean;
+}
+
 /** This phone has no remove button: it gives up its key by signing out. */
-export function HolderRow({holder}: {holder: KeyHolder}) {
+export function HolderRow({holder, isLast}: Props) {
   const {name, phoneId, platform, isThisPhone, lastUsedAt, pairedAt} = holder;
   const {t} = useTranslation();
   const confirm = useConfirm();
@@ -23,6 +28,7 @@ export function HolderRow({holder}: {holder: KeyHolder}) {
       tone: 'danger',
       title: t('phones.removeTitle', {name}),
       body: t('phones.removeBody'),
+      warning: isLast ? t('phones.lastKey') : undefined,
       confirmLabel: t('common.remove'),
     });
     if (confirmed) {

@@ -10,6 +10,7 @@ import {Row} from '../../components/Row';
 import {Screen} from '../../components/Screen';
 import {Section} from '../../components/Section';
 import {useWaitingForCar} from '../../hooks/useCarState';
+import {useScrollReset} from '../../hooks/useScrollReset';
 import {useVehicle} from '../../hooks/useVehicle';
 import {DurationRow, USUAL_MINUTES} from './DurationRow';
 import {useServiceEnd} from './useServiceEnd';
@@ -29,6 +30,7 @@ export function ServiceModeScreen() {
   const lacksKey = useLacksKey(vehicle);
   const {start, end, pending} = useServiceSwitch(vehicle.id);
   const [minutes, setMinutes] = useState(USUAL_MINUTES);
+  const scrollRef = useScrollReset(endsAt);
 
   const footer = endsAt ? (
     <Button label={t('serviceMode.end')} pending={pending} onPress={end} />
@@ -45,6 +47,7 @@ export function ServiceModeScreen() {
     <Screen
       title={t('serviceMode.title')}
       subtitle={vehicle.nickname}
+      scrollRef={scrollRef}
       footer={footer}>
       <OfflineNotice text={t('serviceMode.offline')} />
       {waiting && (
@@ -57,7 +60,7 @@ export function ServiceModeScreen() {
       )}
       {endsAt ? (
         <Lead
-          title={t(waiting ? 'serviceMode.starting' : 'serviceMode.on')}
+          title={t(waiting ? 'serviceMode.unconfirmed' : 'serviceMode.on')}
           body={t('serviceMode.ends', {time: endsAt})}>
           <IconDisc icon="wrench" tone="caution" size={72} />
         </Lead>

@@ -6,25 +6,26 @@ import {
 } from '@fobless/protocol';
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {SliderRow} from '../../components/SliderRow';
+import {Text} from '../../components/Text';
 import {useThresholds} from '../../hooks/useThresholds';
 import {useVehicle} from '../../hooks/useVehicle';
+import {space} from '../../theme';
 import {signalText, thresholdLabels} from '../calibration/signalWords';
 import {SignalMark} from './LiveSignal';
 import {moveThreshold, type SettingsValues} from './settingsValues';
 
 const RANGES = {unlockRssi: UNLOCK_RSSI, lockRssi: LOCK_RSSI};
-const MUCH_DB = 10;
+/** About three times the usual distance. */
+const RISKY_DB = 10;
 
 /** Signal strength gives no true metres, so a distance is told against the usual one. */
 function wordFor(offsetDb: number, calibrated: boolean) {
   if (offsetDb === 0) {
     return calibrated ? 'calibrated' : 'standard';
   }
-  if (Math.abs(offsetDb) < MUCH_DB) {
-    return offsetDb > 0 ? 'nearer' : 'farther';
-  }
-  return offsetDb > 0 ? 'muchNearer' : 'muchFarther';
+  return offsetDb > 0 ? 'nearer' : 'farther';
 }
 
 /** The track runs from near to far, which is from a strong signal to a weak one. */
@@ -53,6 +54,13 @@ export function DistanceRow({name}: {name: keyof Thresholds}) {
         setValues(now => ({...now, ...moveThreshold(now, name, -far)}), false)
       }>
       <SignalMark {...range} />
+      {name === 'unlockRssi' && usual - rssi > RISKY_DB && (
+        <Text variant="caption" tone="caution" style={styles.warning}>
+          {t('settings.distance.farWarning')}
+        </Text>
+      )}
     </SliderRow>
   );
 }
+
+const styles = StyleSheet.create({warning: {marginTop: space.sm}});

@@ -5,6 +5,7 @@ import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Row';
 import {useSignal} from '../../hooks/useSignal';
 import {useVehicle} from '../../hooks/useVehicle';
+import {space, TARGET} from '../../theme';
 import {signalText, strengthIn} from '../calibration/signalWords';
 
 const MARK = 'navigation';
@@ -57,9 +58,9 @@ export function SignalRow() {
 const styles = StyleSheet.create({
   lane: {
     position: 'absolute',
-    top: 26,
-    left: 16 + THUMB_RADIUS,
-    right: 16 + THUMB_RADIUS,
+    top: TARGET / 2 + space.xs,
+    left: space.lg + THUMB_RADIUS,
+    right: space.lg + THUMB_RADIUS,
     pointerEvents: 'none',
   },
   mark: {position: 'absolute', marginLeft: -MARK_SIZE / 2},

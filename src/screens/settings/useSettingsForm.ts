@@ -1,11 +1,12 @@
 import type {Vehicle} from '@fobless/protocol';
 import {useFormik} from 'formik';
-import {useLayoutEffect, useMemo, useRef} from 'react';
+import {useEffect, useLayoutEffect, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
 import {shallowEqual} from 'react-redux';
 import {useToast} from '../../components/toast/useToast';
 import {readFields} from '../../components/vehicleForm/vehicleFields';
+import {useConnection} from '../../hooks/useConnection';
 import {useLocale} from '../../hooks/useLocale';
 import {useServices} from '../../hooks/useServices';
 import {useThresholds} from '../../hooks/useThresholds';
@@ -24,19 +25,20 @@ export function useSettingsForm(vehicle: Vehicle) {
   const {haptics} = useServices();
   const {region} = useLocale();
   const {thresholds, calibrated, calibrate} = useThresholds(vehicle);
-  const [saveSettings, {error, reset: forgetError}] = useSaveSettingsMutation();
+  const [saveSettings] = useSaveSettingsMutation();
+  const [error, setError] = useState<unknown>();
   const calibration = calibrated ? thresholds : null;
   const saved = useMemo(
     () => valuesOf(vehicle, calibration),
     [vehicle, calibration],
   );
 
-  async function send(values: SettingsValues): Promise<Vehicle | undefined> {
+  async function send(values: SettingsValues) {
     const {settings} = readFields(values, region, t);
     const changes = settings ? vehicleChanges(vehicle, settings, values) : {};
     return Object.keys(changes).length === 0
-      ? vehicle
-      : (await saveSettings({vehicleId: vehicle.id, ...changes})).data;
+      ? {data: vehicle, error: undefined}
+      : saveSettings({vehicleId: vehicle.id, ...changes});
   }
 
   const formik = useFormik<SettingsValues>({
@@ -47,8 +49,8 @@ export function useSettingsForm(vehicle: Vehicle) {
       if (own && !shallowEqual(own, calibration)) {
         calibrate(own);
       }
-      forgetError();
-      const stored = await send(values);
+      const {data: stored, error: failure} = await send(values);
+      setError(failure);
       if (!stored) {
         return haptics.play('error');
       }
@@ -68,13 +70,19 @@ export function useSettingsForm(vehicle: Vehicle) {
     }
   }, [saved, setValues]);
 
+  // A failure is old news once the owner edits again or the connection is back.
+  const online = useConnection() === 'online';
+  useEffect(() => setError(undefined), [formik.values]);
+  useEffect(() => {
+    if (online) {
+      setError(undefined);
+    }
+  }, [online]);
+
   return {
     formik,
     error,
     dirty: !shallowEqual(formik.values, saved),
-    discard() {
-      forgetError();
-      formik.resetForm({values: saved});
-    },
+    discard: () => formik.resetForm({values: saved}),
   };
 }
