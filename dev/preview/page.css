@@ -10,8 +10,9 @@
 }
 
 body {
+  --page: light-dark(var(--sunken), var(--background));
   color: var(--text);
-  background: light-dark(var(--sunken), var(--background));
+  background: var(--page);
   font: 14px / 1.4 PlusJakartaSans-Medium;
 }
 
@@ -57,6 +58,7 @@ button {
   max-width: 1440px;
   margin: auto;
   padding: 0 32px;
+  background: var(--page);
 }
 
 @media (width < 820px) {

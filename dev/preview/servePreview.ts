@@ -1,7 +1,7 @@
-import {createServer, mergeConfig, type Plugin, type ServerOptions} from 'vite';
+import type {Plugin, ServerOptions} from 'vite';
 import {controlsRoute} from '../backend/controlsRoute';
 import type {ServerControls} from '../backend/ServerControls';
-import {viteConfig} from './viteConfig';
+import {loadVite, viteConfig} from './viteConfig';
 
 /** Serves the preview from source. Without controls, the page uses the in-memory API. */
 export async function servePreview(
@@ -14,6 +14,7 @@ export async function servePreview(
       middlewares.use(controlsRoute(controls));
     },
   };
+  const {createServer, mergeConfig} = await loadVite();
   const vite = await createServer(
     mergeConfig(viteConfig('development'), {
       plugins: [route],

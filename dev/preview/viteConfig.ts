@@ -42,6 +42,9 @@ const worklets = {
   },
 } satisfies Plugin;
 
+/** A plain import would have tsx rewrite Vite, and with it the helpers that Vite copies into pages. */
+export const loadVite = () => import('vite');
+
 /** The page with the panel, and the page that each phone's screen loads. */
 export function viteConfig(mode: 'development' | 'production'): InlineConfig {
   const define = {
@@ -72,7 +75,10 @@ export function viteConfig(mode: 'development' | 'production'): InlineConfig {
     build: {
       chunkSizeWarningLimit: Infinity,
       reportCompressedSize: false,
-      rolldownOptions: {input: pages.map(page => path.join(__dirname, page))},
+      rolldownOptions: {
+        input: pages.map(page => path.join(__dirname, page)),
+        checks: {moduleLevelDirective: false, pluginTimings: false},
+      },
     },
   };
 }

@@ -15,7 +15,7 @@ interface Props {
 export function PhoneScreen({handset, inHand}: Props) {
   const {name, phone} = handset;
   const run = useValue(handset.run);
-  const foreground = useValue(phone.foreground) && run !== null;
+  const foreground = useValue(phone.foreground);
   const Behind = useValue(phone.settingsOpen) ? SystemSettings : HomeScreen;
 
   return (

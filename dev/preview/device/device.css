@@ -71,6 +71,10 @@
   pointer-events: none;
 }
 
+.screen > :is(.home-screen, .scrim) ~ * {
+  mix-blend-mode: normal;
+}
+
 .screen > .status-bar {
   display: flex;
   align-items: center;

@@ -41,6 +41,7 @@
   inset: calc(var(--top) + 4px) 10px auto;
   display: grid;
   gap: 6px;
+  pointer-events: none;
 }
 
 .notification {
@@ -53,6 +54,20 @@
   color: var(--text);
   background: var(--sunken);
   box-shadow: 0 6px 20px -6px var(--scrim);
+  pointer-events: auto;
+}
+
+/* Over the app a notification is a banner, which goes by itself. */
+iframe + .notifications > .notification {
+  animation: leave 0.3s 4s forwards;
+}
+
+@keyframes leave {
+  to {
+    display: none;
+    visibility: hidden;
+    opacity: 0;
+  }
 }
 
 .notification button {

@@ -1,3 +1,4 @@
+import {COOLDOWN_MS} from '@fobless/protocol';
 import {useState, type ReactNode} from 'react';
 import {TEST_LOGIN} from '../../testLogin';
 import {Icon} from '../parts/Icon';
@@ -57,8 +58,8 @@ export function FirstSteps({world, handset: {phone}}: InHand) {
       </Step>
       <Step number={3} title="Walk up to the car">
         <small>
-          Drag the slider below towards the car, and it unlocks. Drag it away,
-          and it locks.
+          Drag the slider to the door, and the car unlocks. Drag it far away,
+          and it locks, {COOLDOWN_MS / 1000} s after the unlock at the earliest.
         </small>
       </Step>
     </ol>

@@ -23,18 +23,18 @@ export function Panel({world}: {world: World}) {
       <DistanceCard car={car} handset={handset} />
       <div className="columns">
         <div>
-          <CarCard car={car} />
-          <DrivingCard car={car} />
-          <UnitCard car={car} />
-          <BackendCard world={world} handset={handset} />
-        </div>
-        <div>
           <SentCard world={world} handset={handset} />
           <PhoneCard handset={handset} />
           <Card title="Permissions" icon="shield-account-outline">
             <PermissionRows phone={handset.phone} />
           </Card>
           <DisplayCard display={display} />
+        </div>
+        <div>
+          <CarCard car={car} />
+          <DrivingCard car={car} />
+          <UnitCard car={car} />
+          <BackendCard world={world} handset={handset} />
         </div>
       </div>
     </section>

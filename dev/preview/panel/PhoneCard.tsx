@@ -2,7 +2,7 @@ import {Button} from '../parts/Button';
 import {Card} from '../parts/Card';
 import {Chip} from '../parts/Chip';
 import {ChoiceRow} from '../parts/Choice';
-import {Switch} from '../parts/Switch';
+import {Switch, Toggle} from '../parts/Switch';
 import {usePolled, useValue} from '../parts/useValue';
 import type {Handset} from '../world/Handset';
 
@@ -20,7 +20,11 @@ export function PhoneCard({handset}: {handset: Handset}) {
       <Switch label="Internet" value={phone.internet} />
       <Switch label="Bluetooth" value={radio.powered} />
       <Switch label="Screen lock" value={phone.screenLock} />
-      <Switch label="App on screen" value={phone.foreground} />
+      <Toggle
+        label="App on screen"
+        on={useValue(phone.foreground)}
+        onChange={on => (on ? handset.open() : phone.foreground.set(false))}
+      />
       <ChoiceRow
         label="Movement"
         value={phone.motion.handling}

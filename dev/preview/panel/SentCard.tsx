@@ -94,7 +94,9 @@ const Entry = ({at, icon, kind, title, text, actions}: Sent) => (
       </small>
       {text ? (
         <details>
-          <summary>{title}</summary>
+          <summary>
+            {title} <Icon name="chevron-down" />
+          </summary>
           <p>{text}</p>
         </details>
       ) : (

@@ -78,7 +78,7 @@
 }
 
 .fact small {
-  width: 60px;
+  width: 64px;
   text-align: left;
 }
 
@@ -89,6 +89,20 @@
 
 .fact:hover .icon {
   color: var(--text);
+}
+
+/* Whatever is being tried below, the car's state stays in view. */
+@media (width >= 820px) and (height >= 700px) {
+  .columns * {
+    scroll-margin-top: 220px;
+  }
+
+  .card:has(.walk) {
+    position: sticky;
+    top: 14px;
+    z-index: 1;
+    box-shadow: 0 -3px 0 11px var(--page);
+  }
 }
 
 .walk {
@@ -106,6 +120,12 @@
 
 .walk > .disc .icon {
   font-size: 32px;
+}
+
+@media (width < 520px) {
+  .walk > .disc {
+    display: none;
+  }
 }
 
 .walk > div {
@@ -157,7 +177,19 @@
 }
 
 .sent summary {
+  font-family: PlusJakartaSans-SemiBold;
+  list-style: none;
   cursor: pointer;
+}
+
+.sent summary .icon {
+  display: inline-block;
+  color: var(--muted);
+  vertical-align: middle;
+}
+
+.sent [open] summary .icon {
+  rotate: 180deg;
 }
 
 .sent details p {

@@ -5,10 +5,11 @@ import {useValue} from './useValue';
 
 interface Props<T> extends Labelled {
   value: Observable<T>;
-  options: readonly (readonly [value: T, label: string])[];
+  options: readonly (readonly [value: NoInfer<T>, label: string])[];
+  onChosen?(): void;
 }
 
-export function Choice<T>({label, value, options}: Props<T>) {
+export function Choice<T>({label, value, options, onChosen}: Props<T>) {
   const group = useId();
   const chosen = useValue(value);
   return (
@@ -20,7 +21,10 @@ export function Choice<T>({label, value, options}: Props<T>) {
             type="radio"
             name={group}
             checked={option === chosen}
-            onChange={() => value.set(option)}
+            onChange={() => {
+              value.set(option);
+              onChosen?.();
+            }}
           />
           {name}
         </label>

@@ -110,7 +110,7 @@
   align-items: center;
   gap: 6px 12px;
   min-height: 46px;
-  padding: 6px 0;
+  padding: 7px 0;
 }
 
 .row + .row {

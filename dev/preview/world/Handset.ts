@@ -46,6 +46,7 @@ export class Handset {
 
   kill = (): void => {
     this.phone.kill();
+    this.phone.foreground.set(false);
     this.alerts = null;
     this.run.set(null);
   };

@@ -52,8 +52,11 @@ export class Preview {
     return this.app.getByRole(role, {name, exact: true});
   }
 
+  /** Leaves out the screens that navigation keeps beneath the one in view. */
   text(text: string | RegExp): Locator {
-    return this.app.getByText(text, {exact: true}).filter({visible: true});
+    return this.app
+      .getByText(text, {exact: true})
+      .and(this.app.locator(':not([aria-hidden="true"] *):visible'));
   }
 
   async tap(name: string | RegExp, role: Role = 'button') {
@@ -66,6 +69,12 @@ export class Preview {
 
   async sees(text: string | RegExp) {
     await this.text(text).first().waitFor();
+  }
+
+  /** Answers the app's confirmation card. */
+  async confirm(name: string) {
+    const card = this.app.getByRole('dialog');
+    await card.getByRole('button', {name, exact: true}).click();
   }
 
   /** Answers the system's permission or biometric prompt. */

@@ -66,3 +66,45 @@ export async function becomeOwner(
   await setUp(preview, setup);
   await bluetoothIs(preview, 'Connected');
 }
+
+/** Signs the second phone in, and opens the account's car on it. */
+export async function openOnSecondPhone(preview: Preview, login = TEST_LOGIN) {
+  await preview.pickUp('Phone 2');
+  await allowEverything(preview);
+  await signIn(preview, login);
+  await preview.tap(/^Family car/);
+  await preview.sees('This phone is not a key');
+}
+
+/** Opens a row of the Settings tab. */
+export async function openSetting(preview: Preview, row: RegExp) {
+  await preview.tap('Settings', 'tab');
+  await preview.tap(row);
+}
+
+export async function unpair(preview: Preview) {
+  await openSetting(preview, /^Unpair this car/);
+  await preview.confirm('Unpair');
+  await preview.sees('No car paired yet');
+}
+
+/** Opens and shuts a door, without which the car would lock again by itself. */
+export async function walkUpAndOpen({panel}: Preview) {
+  await panel.walkTo(1);
+  await panel.carIs('Unlocked');
+  await panel.set('Door open', true);
+  await panel.set('Door open', false);
+}
+
+/** Waits for twice the signal readings that an unlock takes, to show that none comes. */
+export async function standAt({page, panel}: Preview, metres: number) {
+  await panel.walkTo(metres);
+  await page.evaluate(
+    () =>
+      new Promise<void>(enough => {
+        let readings = 0;
+        const {lastRssi} = window.world.inHand.get().radio;
+        lastRssi.subscribe(() => ++readings === 10 && enough());
+      }),
+  );
+}
