@@ -6,6 +6,7 @@ import {cameraStop, toPosition} from './cameraStop';
 import {Line} from './Line';
 
 const CREDIT_MARGIN = 8;
+const LOGO_WIDTH = 88;
 
 type Props = Omit<MapViewProps, 'dark' | 'onTiles'> &
   Pick<
@@ -47,7 +48,7 @@ export function MapCanvas({
       pitchEnabled={false}
       scaleBarEnabled={false}
       logoPosition={{bottom, left: CREDIT_MARGIN}}
-      attributionPosition={{bottom, right: CREDIT_MARGIN}}
+      attributionPosition={{bottom, left: CREDIT_MARGIN + LOGO_WIDTH}}
       onCameraChanged={
         onGesture && (({gestures}) => gestures.isGestureActive && onGesture())
       }>

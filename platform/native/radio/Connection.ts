@@ -24,7 +24,6 @@ export class Connection implements RadioLink {
   private readonly subscriptions: Subscription[] = [];
   /** Operations that overlap make Android drop the link with GATT error 133. */
   private readonly queue = new Mutex();
-  private reading: {rssi: Promise<number>; at: number} | null = null;
 
   constructor(
     private readonly manager: BleManager,
@@ -64,17 +63,13 @@ export class Connection implements RadioLink {
     );
   }
 
-  /** Calls share a reading that is under way, so that slow answers build no backlog. */
-  async readRssi(): Promise<number> {
-    const at = this.clock.uptime();
-    if (!this.reading || at - this.reading.at >= PATIENCE_MS) {
-      this.reading = {rssi: this.measure(), at};
-    }
-    try {
-      return await this.reading.rssi;
-    } finally {
-      this.reading = null;
-    }
+  readRssi(): Promise<number> {
+    const read = async () =>
+      (await this.manager.readRSSIForDevice(this.address)).rssi ?? 0;
+    // iOS answers at its own pace, which must not hold up an unlock.
+    return Platform.OS === 'ios'
+      ? this.patiently(this.whileOpen(read), 0)
+      : this.inTurn(read);
   }
 
   reset(): void {
@@ -84,18 +79,12 @@ export class Connection implements RadioLink {
   }
 
   /** No event follows. Resolves once the address can be tried again. */
-  close(): Promise<void> {
+  async close(): Promise<void> {
     this.stage = 'closed';
     this.subscriptions.splice(0).forEach(subscription => subscription.remove());
-    return new Promise(resolve => {
-      const cancelTimer = this.clock.after(PATIENCE_MS, resolve);
-      const done = () => {
-        cancelTimer();
-        resolve();
-      };
-      // It rejects when the link is already down, and on iOS when it was not yet up.
-      this.manager.cancelDeviceConnection(this.address).then(done, done);
-    });
+    // It rejects when the link is already down, and on iOS when it was not yet up.
+    const cancelled = this.manager.cancelDeviceConnection(this.address);
+    await this.patiently(cancelled, null).catch(() => {});
   }
 
   /** A link that iOS restored is connected already, and goes through the same steps. */
@@ -137,13 +126,11 @@ export class Connection implements RadioLink {
     this.events.onOpen();
   }
 
-  private async measure(): Promise<number> {
-    const read = () => this.manager.readRSSIForDevice(this.address);
-    // iOS answers at its own pace, which must not hold up an unlock.
-    const device = await (Platform.OS === 'ios'
-      ? this.whileOpen(read)
-      : this.inTurn(read));
-    return device.rssi ?? 0;
+  private patiently<T, U>(answer: Promise<T>, otherwise: U): Promise<T | U> {
+    return new Promise((resolve, reject) => {
+      const cancel = this.clock.after(PATIENCE_MS, () => resolve(otherwise));
+      void answer.then(resolve, reject).then(cancel);
+    });
   }
 
   private inTurn<T>(operation: () => Promise<T>): Promise<T> {

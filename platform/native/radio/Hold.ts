@@ -41,7 +41,7 @@ export class Hold {
   private heardAt = -Infinity;
   private directAt = -Infinity;
   private retryAt = -Infinity;
-  private retryMs = 0;
+  private retryMs = FIRST_RETRY_MS;
   private stopListening: Stop | null = null;
   private stopWatchingPower?: Stop;
   private cancelRetry?: Stop;
@@ -59,8 +59,7 @@ export class Hold {
     }
     this.listen();
     this.stopWatchingPower = this.parts.power.watch(on => {
-      this.retryAt = -Infinity;
-      this.retryMs = 0;
+      this.resetBackoff();
       if (on) {
         this.connect();
       } else {
@@ -100,6 +99,7 @@ export class Hold {
       this.heardAt - this.directAt >= DIRECT_MS &&
       (Platform.OS === 'android' || connection.address !== address)
     ) {
+      // The pending try is the slow kind, or at an old address. A direct one follows.
       this.drop();
     }
     this.handlers.onSighting();
@@ -121,6 +121,9 @@ export class Hold {
       this.cancelRetry = clock.after(this.retryAt - now, () => this.connect());
       return;
     }
+    // Counted from a try's start, so that only one that fails quickly is followed by a wait.
+    this.retryAt = now + this.retryMs;
+    this.retryMs = Math.min(this.retryMs * 2, LAST_RETRY_MS);
     const direct = now - this.heardAt < DIRECT_MS;
     this.directAt = direct ? now : -Infinity;
     const connection = new Connection(manager, clock, address, {
@@ -131,22 +134,18 @@ export class Hold {
         this.handlers.onConnect(connection);
       },
       onPacket: packet => {
-        this.retryMs = 0;
+        this.resetBackoff();
         this.handlers.onPacket(packet);
       },
-      onEnd: () => {
-        this.backOff();
-        this.drop();
-      },
+      onEnd: () => this.drop(),
     });
     this.connection = connection;
     connection.open(optionsFor(direct));
   }
 
-  /** The first try after a link that worked waits for no timer. */
-  private backOff(): void {
-    this.retryAt = this.parts.clock.uptime() + this.retryMs;
-    this.retryMs = Math.min(this.retryMs * 2 || FIRST_RETRY_MS, LAST_RETRY_MS);
+  private resetBackoff(): void {
+    this.retryAt = -Infinity;
+    this.retryMs = FIRST_RETRY_MS;
   }
 
   private drop(): void {
