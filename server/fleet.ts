@@ -1,6 +1,7 @@
 import type {FastifyInstance} from 'fastify';
 import {Bus} from './bus/Bus';
 import {Commands} from './commands/Commands';
+import {Dispatcher} from './commands/Dispatcher';
 import type {Context} from './context';
 import {eventHandlers} from './events/eventHandlers';
 import {startAddressLookups} from './geocoding/startAddressLookups';
@@ -25,8 +26,15 @@ export async function startFleet(context: Context, app: FastifyInstance) {
   const watches = new Watches(bus, statuses);
   const links = new Links(context, bus, statuses);
   const ingest = new Ingest(context, metrics);
-  const commands = new Commands(context, bus, links, statuses, metrics);
-  const messages = new UnitMessages(context, links, statuses, ingest, commands);
+  const dispatcher = new Dispatcher(context.db, bus, links, statuses);
+  const commands = new Commands(context, dispatcher, statuses, metrics);
+  const messages = new UnitMessages(
+    context,
+    links,
+    statuses,
+    ingest,
+    dispatcher,
+  );
   await bus.start();
 
   const closeUnits = serveUnits(app.server, links, messages, metrics);

@@ -7,6 +7,7 @@ interface Waiter<Item, Result> {
 }
 
 const MAX_BATCH = 500;
+const MAX_WAITING = 200_000;
 
 /**
  * Runs one batch at a time, of whatever came in meanwhile, so that a crowd
@@ -19,6 +20,9 @@ export class Batcher<Item, Result = void> {
   constructor(private readonly run: (items: Item[]) => Promise<Result>) {}
 
   add(item: Item): Promise<Result> {
+    if (this.waiting.length >= MAX_WAITING) {
+      return Promise.reject(new Error('Too much waits for the database.'));
+    }
     this.running ??= nextTurn().then(() => this.drain());
     return new Promise((resolve, reject) =>
       this.waiting.push({item, resolve, reject}),
@@ -36,7 +40,9 @@ export class Batcher<Item, Result = void> {
         const result = await this.run(batch.map(({item}) => item));
         batch.forEach(({resolve}) => resolve(result));
       } catch (error) {
-        batch.forEach(({reject}) => reject(error));
+        // Those behind it fail too, or an outage would let them pile up.
+        const failed = batch.concat(this.waiting.splice(0));
+        failed.forEach(({reject}) => reject(error));
       }
     }
     this.running = null;

@@ -16,7 +16,9 @@ type Handler<Message> = (message: Message) => Promise<unknown> | void;
  */
 export class Bus {
   readonly node = randomInt(1, 2 ** 31);
-  private nodes = new Set<number>();
+  private readonly nodes = new Set<number>();
+  /** Those that have not joined again since the present look for live ones began. */
+  private doubted = new Set<number>();
   private readonly handlers = new Map<string, Handler<BusMessage>[]>();
   private listener: Listener | null = null;
   private routine: Routine | null = null;
@@ -94,7 +96,7 @@ export class Bus {
         this.behind = true;
         await listener.open(this.node);
       }
-      this.noteNodes(await listener.liveNodes());
+      await this.lookForNodes(listener);
       this.listener = listener;
     } catch (error) {
       this.listener = null;
@@ -108,15 +110,23 @@ export class Bus {
     }
   }
 
-  private noteNodes(live: Set<number>) {
-    const gone = [...this.nodes].filter(node => !live.has(node));
-    this.nodes = live;
-    gone.forEach(node => this.dispatch({kind: 'left', node}));
+  private async lookForNodes(listener: Listener) {
+    this.doubted = new Set(this.nodes);
+    (await listener.liveNodes()).forEach(node => this.noteAlive(node));
+    for (const node of this.doubted) {
+      this.nodes.delete(node);
+      this.dispatch({kind: 'left', node});
+    }
+  }
+
+  private noteAlive(node: number) {
+    this.nodes.add(node);
+    this.doubted.delete(node);
   }
 
   private dispatch(message: BusMessage) {
     if (message.kind === 'joined') {
-      this.nodes.add(message.node);
+      this.noteAlive(message.node);
     }
     for (const handler of this.handlers.get(message.kind) ?? []) {
       this.guard(handler(message));

@@ -34,13 +34,13 @@ export class Listener {
     `);
   }
 
-  async liveNodes(): Promise<Set<number>> {
+  async liveNodes(): Promise<number[]> {
     const {rows} = await this.client.query<{node: number}>(`
       select objid::integer as node from pg_locks
       where locktype = 'advisory' and classid = ${NODE_LOCKS} and objsubid = 2
         and database = (select oid from pg_database where datname = current_database())
     `);
-    return new Set(rows.map(({node}) => node));
+    return rows.map(({node}) => node);
   }
 
   close(): Promise<void> {

@@ -9,6 +9,11 @@ export type Geocoder = (place: LatLon) => Promise<string | null>;
 export function createGeocoder({settings, log}: Context): Geocoder {
   const {nominatimUrl} = settings;
   let towns: Promise<NearestTown> | undefined;
+  const loadedTowns = () =>
+    (towns ??= loadTowns().catch((error: unknown) => {
+      towns = undefined;
+      throw error;
+    }));
 
   return async place => {
     const street =
@@ -16,6 +21,6 @@ export function createGeocoder({settings, log}: Context): Geocoder {
       (await askNominatim(nominatimUrl, place).catch((err: unknown) =>
         log.warn({err}, 'no answer from Nominatim'),
       ));
-    return street || (await (towns ??= loadTowns()))(place);
+    return street || (await loadedTowns())(place);
   };
 }

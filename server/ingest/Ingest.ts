@@ -1,4 +1,5 @@
 import {setTimeout as sleep} from 'node:timers/promises';
+import {InFlight} from '../batching/InFlight';
 import type {Context} from '../context';
 import type {Metrics} from '../metrics/metrics';
 import type {Delivery} from './delivery';
@@ -17,7 +18,7 @@ const RETRY_AFTER_MS = [100, 500, 2000];
 export class Ingest {
   private readonly waiting: Delivery[] = [];
   private waitingReports = 0;
-  private readonly lanes = new Set<Promise<void>>();
+  private readonly lanes = new InFlight();
   private timer: NodeJS.Timeout | undefined;
   private stopping = false;
 
@@ -47,9 +48,7 @@ export class Ingest {
   async stop(): Promise<void> {
     this.stopping = true;
     this.launch();
-    while (this.lanes.size > 0) {
-      await Promise.all(this.lanes);
-    }
+    await this.lanes.idle();
   }
 
   private schedule() {
@@ -76,13 +75,8 @@ export class Ingest {
       }
     }
     this.waitingReports -= reports;
-    const lane = this.commit(this.waiting.splice(0, count), reports).then(
-      () => {
-        this.lanes.delete(lane);
-        this.schedule();
-      },
-    );
-    this.lanes.add(lane);
+    const lane = this.commit(this.waiting.splice(0, count), reports);
+    void this.lanes.track(lane).then(() => this.schedule());
   }
 
   private async commit(batch: Delivery[], size: number) {

@@ -1,5 +1,5 @@
 import type {Snapshot, UnitMessage} from '@fobless/protocol';
-import type {Commands} from '../commands/Commands';
+import type {Dispatcher} from '../commands/Dispatcher';
 import type {Context} from '../context';
 import type {ReportsMessage} from '../ingest/delivery';
 import type {Ingest} from '../ingest/Ingest';
@@ -17,7 +17,7 @@ export class UnitMessages {
     private readonly links: Links,
     private readonly statuses: Statuses,
     private readonly ingest: Ingest,
-    private readonly commands: Commands,
+    private readonly dispatcher: Dispatcher,
   ) {
     this.checkHello = helloChecker(context);
   }
@@ -35,7 +35,7 @@ export class UnitMessages {
       this.hearState(link, message.state);
     } else if (message.type === 'result') {
       this.hearState(link, message.state);
-      this.commands.hearResult(link, message);
+      this.dispatcher.hearResult(link, message);
     } else {
       link.noteUptime(message.uptimeMs);
       link.send({type: 'pong', now: Date.now()});
@@ -56,17 +56,18 @@ export class UnitMessages {
   }
 
   private hearState(link: Link, snapshot: Snapshot) {
-    const {vehicle} = link;
-    if (snapshot.configVersion > link.configVersion) {
+    const {vehicle, epoch, configVersion} = link;
+    // A state of any other epoch would outrank, or hide behind, every true one.
+    if (snapshot.epoch !== epoch) {
+      return;
+    }
+    if (snapshot.configVersion > configVersion) {
       this.orClose(link, this.holdState(link, snapshot));
     } else if (
       vehicle &&
       snapshot.configVersion >= vehicle.firstConfigVersion
     ) {
-      // A state of any other epoch would outrank, or hide behind, every true one.
-      if (snapshot.epoch === link.epoch) {
-        this.statuses.report(vehicle.id, snapshot);
-      }
+      this.statuses.report(vehicle.id, snapshot);
     }
   }
 

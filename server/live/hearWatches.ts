@@ -35,7 +35,7 @@ export function hearWatches(
   socket.on('watch', vehicleIds => {
     watch(watchSchema.safeParse(vehicleIds).data ?? []).catch(err => {
       log.debug({err}, 'phone turned away');
-      cutOff(socket);
+      cutOff(socket.conn);
     });
   });
 }

@@ -18,6 +18,8 @@ export type PhoneSocket = Socket<
   DefaultEventsMap,
   PhoneData
 >;
+/** What carries a socket, from before its session is checked. */
+export type Connection = PhoneSocket['conn'];
 
 export const accountRoom = (accountId: string) => `account/${accountId}`;
 export const vehicleRoom = (vehicleId: string) => `vehicle/${vehicleId}`;
@@ -31,6 +33,6 @@ export const socketsOf = (io: PhoneServer, accountId: string): PhoneSocket[] =>
   );
 
 /** Unlike a refusal or `disconnect`, this has the phone connect again by itself. */
-export function cutOff(socket: PhoneSocket): void {
-  socket.conn.close(true);
+export function cutOff(connection: Connection): void {
+  connection.close(true);
 }

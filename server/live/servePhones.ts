@@ -55,6 +55,7 @@ export function servePhones(
     () => check(phones.values()),
   );
 
+  io.engine.on('connection', connection => limitPhone(connection, metrics));
   io.use(async (socket, next) => {
     const {token} = socket.handshake.auth;
     try {
@@ -66,12 +67,11 @@ export function servePhones(
       next(session ? undefined : new Error('session_expired'));
     } catch (err) {
       log.debug({err}, 'phone turned away');
-      cutOff(socket);
+      cutOff(socket.conn);
     }
   });
   io.on('connection', socket => {
     void socket.join(accountRoom(socket.data.accountId));
-    limitPhone(socket, metrics);
     hearWatches(context, socket, vehicleId => {
       const known = watches.add(vehicleId);
       if (known) {

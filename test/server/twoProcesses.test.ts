@@ -94,9 +94,12 @@ describe('two servers', () => {
     const newer = await ScriptedUnit.logIn(otherUrl, car.unit);
     expect((await car.link.closed).reason).toBe('replaced');
 
-    const answer = car.api.sendCommand(command(car.vehicleId, 'lock'));
+    const lock = command(car.vehicleId, 'lock');
+    const answer = car.api.sendCommand(lock);
     await newer.obey(snapshot(1));
     expect((await answer).command.status).toBe('acked');
+    // It was told the outcome, and did not merely find it at the deadline.
+    expect(Date.now()).toBeLessThan(lock.expiresAt);
     await until(() => phone.status?.state);
     expect(phone.statuses.filter(({online}) => !online)).toEqual([]);
   });
