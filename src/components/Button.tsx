@@ -1,5 +1,5 @@
 import type {StyleProp, ViewStyle} from 'react-native';
-import {makeStyles, radius, space, TARGET, useTheme} from '../theme';
+import {makeStyles, radius, space, useTheme} from '../theme';
 import {Icon, type IconName} from './Icon';
 import {Spinner} from './Spinner';
 import {Text} from './Text';
@@ -12,7 +12,6 @@ interface Props {
   icon?: IconName;
   pending?: boolean;
   disabled?: boolean;
-  compact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,7 +22,6 @@ export function Button({
   icon,
   pending = false,
   disabled,
-  compact,
   style,
 }: Props) {
   const styles = useStyles();
@@ -37,12 +35,7 @@ export function Button({
       aria-busy={pending}
       disabled={disabled || pending}
       onPress={onPress}
-      style={[
-        styles.button,
-        styles[variant],
-        compact && styles.compact,
-        style,
-      ]}>
+      style={[styles.button, styles[variant], style]}>
       {pending && <Spinner color={color} size={18} />}
       {icon && !pending && <Icon name={icon} color={color} size={20} />}
       <Text variant="strong" center style={[styles.label, {color}]}>
@@ -63,7 +56,6 @@ const useStyles = makeStyles(({colors, tones}) => ({
     paddingVertical: space.sm,
     borderRadius: radius.control,
   },
-  compact: {minHeight: TARGET},
   filled: {backgroundColor: tones.primary.solid},
   secondary: {backgroundColor: colors.sunken},
   danger: {backgroundColor: tones.danger.solid},

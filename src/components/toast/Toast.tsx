@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, space, type Tone} from '../../theme';
 import {Card} from '../Card';
-import {Icon, type IconName} from '../Icon';
+import type {IconName} from '../Icon';
 import {RowContent} from '../RowContent';
 import {SlideIn} from '../SlideIn';
 import {useAnnounce} from '../useAnnounce';
@@ -20,39 +20,31 @@ const ICONS: Partial<Record<Tone, IconName>> = {
   danger: 'alert-circle',
 };
 
-export function Toast({text, detail, tone, icon, onPress, onDone}: Props) {
+export function Toast({text, detail, tone, icon, onDone}: Props) {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const words = [text, detail].filter(Boolean).join('\n');
   useAnnounce(words);
 
-  // Long enough to read, and to reach for when it leads somewhere.
-  const stayMs = (onPress ? 6000 : 2200) + 55 * words.length;
+  // Long enough to read.
+  const stayMs = 2200 + 55 * words.length;
   useEffect(() => {
     const timer = setTimeout(onDone, stayMs);
     return () => clearTimeout(timer);
   }, [onDone, stayMs]);
 
-  const open =
-    onPress &&
-    (() => {
-      onDone();
-      onPress();
-    });
-
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.place, {top}, !onPress && styles.untouchable]}>
+      style={[styles.place, {top}]}>
       <SlideIn from={-top - 80}>
-        <Card onPress={open} style={styles.card}>
+        <Card style={styles.card}>
           <RowContent
             title={text}
             detail={detail}
             tone={tone}
-            icon={icon ?? ICONS[tone] ?? 'information'}>
-            {onPress && <Icon name="chevron-right" tone="neutral" />}
-          </RowContent>
+            icon={icon ?? ICONS[tone] ?? 'information'}
+          />
         </Card>
       </SlideIn>
     </View>
@@ -60,8 +52,12 @@ export function Toast({text, detail, tone, icon, onPress, onDone}: Props) {
 }
 
 const useStyles = makeStyles(({shadow}) => ({
-  place: {position: 'absolute', left: space.md, right: space.md},
-  // The header's buttons under it keep working.
-  untouchable: {pointerEvents: 'none'},
+  place: {
+    position: 'absolute',
+    left: space.md,
+    right: space.md,
+    // The header's buttons under it keep working.
+    pointerEvents: 'none',
+  },
   card: {padding: 0, boxShadow: shadow},
 }));

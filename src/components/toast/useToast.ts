@@ -7,7 +7,6 @@ export interface ToastMessage {
   detail?: string;
   tone?: Tone;
   icon?: IconName;
-  onPress?(): void;
 }
 
 export const ToastContext = createContext<(message: ToastMessage) => void>(
