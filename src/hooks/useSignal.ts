@@ -1,7 +1,8 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {listenToSignal, type SignalListener} from '../store/cars/keyThunks';
 import {useCarLink} from './useCarState';
-import {useAppDispatch} from './useStore';
+import {useAppDispatch, useAppSelector} from './useStore';
 
 type Signal = Parameters<SignalListener>[0];
 
@@ -15,12 +16,14 @@ export function useSignalListener(vehicleId: string, listener: SignalListener) {
   );
 }
 
-/** The latest reading, or null with no link. It renders twice a second, so keep it in a leaf. */
+/** The latest reading, or null with no link. While in sight it renders twice a second, so keep it in a leaf. */
 export function useSignal(vehicleId: string): Signal | null {
   const [signal, setSignal] = useState<Signal | null>(null);
   const connected = useCarLink(vehicleId) === 'connected';
-  useSignalListener(vehicleId, setSignal);
-  if (signal && !connected) {
+  const foreground = useAppSelector(state => state.phone.foreground);
+  const wanted = useIsFocused() && foreground && connected;
+  useSignalListener(vehicleId, reading => wanted && setSignal(reading));
+  if (signal && !wanted) {
     setSignal(null);
   }
   return signal;

@@ -4,9 +4,10 @@ import {
   vehicleSchema,
   vehicleStateSchema,
 } from '@fobless/protocol';
+import {appearanceChosen} from '../../src/store/phone/installSlice';
 import {selectDistanceUnit} from '../../src/store/session/selectors';
 import storedV1 from './fixtures/storage-v1.json';
-import {IN_RANGE} from './support/TestApp';
+import {AT_THE_DOOR, IN_RANGE} from './support/TestApp';
 import {createWorld, pairedWorld} from './support/world';
 
 test('storage holds no token and no key', async () => {
@@ -115,4 +116,18 @@ test('storage in format version 1 opens whole', async () => {
   expect(sos.map(each => endpoints.logSos.input.parse(each))).toMatchObject([
     {vehicleId, lat: 48.2},
   ]);
+});
+
+test('a stopped app has written its cache, and acts no more', async () => {
+  const {app, car, pass} = await pairedWorld();
+  app.runtime.store.dispatch(appearanceChosen('dark'));
+  await app.runtime.stop();
+  expect(app.stored).toContain('dark');
+
+  app.standAt(car, AT_THE_DOOR);
+  await pass(10_000);
+  car.body.set({ignitionOn: true});
+  await pass(2000);
+  expect(car.body.state.get().locked).toBe(true);
+  expect(app.state.notices).toEqual([]);
 });

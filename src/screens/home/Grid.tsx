@@ -3,7 +3,7 @@ import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {space} from '../../theme';
 
 /** The least screen width, at the usual text size, on which three labels stand side by side. */
-const THREE_ACROSS_FROM = 310;
+const THREE_ACROSS_FROM = 325;
 
 /** Three equal cells to a row, or two under large text. */
 export function Grid({children}: {children: ReactNode}) {

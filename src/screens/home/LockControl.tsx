@@ -19,33 +19,34 @@ function LockButton({type}: {type: 'lock' | 'unlock'}) {
   const color = reason ? colors.muted : colors.onSolid;
 
   return (
-    <Touchable
-      aria-label={t(`commands.${type}.name`)}
-      accessibilityHint={reason || undefined}
-      aria-busy={pending}
-      disabled={pending || !!blocked}
-      onPress={send}
-      style={[styles.button, !!reason && styles.blocked]}>
-      {pending ? (
-        <Spinner size={26} color={color} />
-      ) : (
-        <Icon
-          name={type === 'lock' ? 'lock' : 'lock-open-variant'}
-          size={26}
-          color={color}
-        />
-      )}
-      <View style={styles.words}>
-        <Text variant={reason ? 'heading' : 'title'} style={{color}}>
+    <View style={styles.place}>
+      <Touchable
+        aria-label={t(`commands.${type}.name`)}
+        aria-busy={pending}
+        disabled={pending || !!blocked}
+        onPress={send}
+        style={[styles.button, reason ? styles.blocked : styles.live]}>
+        {pending ? (
+          <Spinner size={26} color={color} />
+        ) : (
+          <Icon
+            name={type === 'lock' ? 'lock' : 'lock-open-variant'}
+            size={reason ? 20 : 26}
+            color={color}
+          />
+        )}
+        <Text
+          variant={reason ? 'heading' : 'title'}
+          style={[styles.name, {color}]}>
           {t(`commands.${type}.${pending ? 'pending' : 'name'}`)}
         </Text>
-        {reason ? (
-          <Text variant="micro" tone="neutral">
-            {reason}
-          </Text>
-        ) : null}
-      </View>
-    </Touchable>
+      </Touchable>
+      {reason ? (
+        <Text center variant="micro" tone="neutral" style={styles.reason}>
+          {reason}
+        </Text>
+      ) : null}
+    </View>
   );
 }
 
@@ -65,20 +66,25 @@ export function LockControl() {
 
 const useStyles = makeStyles(({colors, tones}) => ({
   control: {flexDirection: 'row', flexWrap: 'wrap', gap: space.sm},
+  place: {
+    flexGrow: 1,
+    minWidth: '48%',
+    minHeight: 68,
+    overflow: 'hidden',
+    borderRadius: radius.card,
+    backgroundColor: colors.sunken,
+  },
   button: {
     flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.sm + 2,
-    minWidth: '48%',
-    minHeight: 68,
+    gap: space.sm,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderRadius: radius.card,
-    backgroundColor: tones.primary.solid,
   },
-  // Not faded, because the reason has to be read.
-  blocked: {opacity: 1, backgroundColor: colors.sunken},
-  words: {flexShrink: 1},
+  live: {backgroundColor: tones.primary.solid},
+  // Not faded, because it is read together with its reason.
+  blocked: {opacity: 1, paddingTop: space.sm},
+  name: {flexShrink: 1},
+  reason: {marginTop: -6, paddingBottom: space.md},
 }));

@@ -6,6 +6,8 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {makeStyles, radius, space, useTheme, type Tone} from '../../theme';
 
+const REACH = 28;
+
 interface Props extends Omit<ComponentProps<typeof Touchable>, 'style'> {
   icon: IconName;
   name: string;
@@ -35,52 +37,62 @@ export function Tile({
   const backgroundColor = lit ? shades.solid : shades.tint;
 
   return (
-    <Touchable
-      aria-label={name}
-      accessibilityHint={detail}
-      {...rest}
-      aria-busy={pending}
-      disabled={disabled || pending}
-      style={[styles.tile, unavailable && styles.unavailable]}>
-      <View style={[styles.disc, {backgroundColor}]}>
-        {pending ? (
-          <Spinner color={color} />
-        ) : (
-          <Icon name={icon} size={20} color={color} />
-        )}
+    <View style={[styles.tile, unavailable && styles.unavailable]}>
+      <Touchable
+        aria-label={name}
+        {...rest}
+        aria-busy={pending}
+        disabled={disabled || pending}
+        style={styles.button}>
+        <View style={[styles.disc, {backgroundColor}]}>
+          {pending ? (
+            <Spinner color={color} />
+          ) : (
+            <Icon name={icon} size={20} color={color} />
+          )}
+        </View>
+        <Text
+          center
+          variant="label"
+          tone={unavailable ? 'neutral' : undefined}
+          maxFontSizeMultiplier={1.7}>
+          {name}
+        </Text>
+      </Touchable>
+      <View style={styles.detail}>
+        <Text
+          center
+          variant="micro"
+          tone={lit ? tone : 'neutral'}
+          maxFontSizeMultiplier={1.7}>
+          {detail}
+        </Text>
       </View>
-      <Text
-        center
-        variant="label"
-        tone={unavailable ? 'neutral' : undefined}
-        maxFontSizeMultiplier={1.7}>
-        {name}
-      </Text>
-      <Text
-        center
-        variant="micro"
-        tone={lit ? tone : 'neutral'}
-        maxFontSizeMultiplier={1.7}>
-        {detail}
-      </Text>
-    </Touchable>
+    </View>
   );
 }
 
 const useStyles = makeStyles(({colors}) => ({
   tile: {
     flexGrow: 1,
-    alignItems: 'center',
-    paddingHorizontal: 2,
-    paddingVertical: space.md - 1,
+    overflow: 'hidden',
+    paddingBottom: space.md - 1,
     borderRadius: radius.card,
     borderWidth: 1,
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  // Not faded, because the reason has to be read.
-  unavailable: {
+  // The detail is no part of the button's name, so it stands outside, and the target reaches under it.
+  button: {
+    flexGrow: 1,
+    alignItems: 'center',
+    paddingTop: space.md - 1,
+    paddingBottom: REACH,
+    marginBottom: -REACH,
     opacity: 1,
+  },
+  detail: {pointerEvents: 'none'},
+  unavailable: {
     borderStyle: 'dashed',
     backgroundColor: colors.background,
   },

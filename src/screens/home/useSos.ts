@@ -14,7 +14,6 @@ export function useSos(): () => Promise<void> {
 
   return async () => {
     if (!phone) {
-      toast({tone: 'caution', text: t('home.sos.noNumber')});
       navigation.navigate('Tabs', {
         screen: 'Settings',
         params: {focus: 'sosPhone'},

@@ -12,7 +12,7 @@ export const selectCar = (state: State, vehicleId: string): Car =>
   state.cars[vehicleId] ?? UNKNOWN_CAR;
 
 /** "No connection" is the phone's trouble, and "car offline" the unit's. */
-export type CloudLink =
+type CloudLink =
   'online' | 'car_offline' | 'no_connection' | 'connecting' | 'session_expired';
 
 export function selectCloudLink(state: State, vehicleId: string): CloudLink {
@@ -33,7 +33,7 @@ export function selectCloudLink(state: State, vehicleId: string): CloudLink {
 export const selectChannel = (state: State, vehicleId: string): Channel =>
   selectCar(state, vehicleId).link === 'connected' ? 'ble' : 'cloud';
 
-export type Blocker =
+type Blocker =
   'bluetooth_only' | 'key_required' | 'no_connection' | 'session_expired';
 
 /** Why this phone cannot even send a command. Whether the car will do it is the car's to say. */
