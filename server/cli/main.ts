@@ -8,7 +8,7 @@ import {
   runMint,
 } from './actions';
 
-const program = new Command('npm run operate --').description(
+const program = new Command('npm run operate -w server --').description(
   "The Fobless operator's commands. They read the server's settings.",
 );
 

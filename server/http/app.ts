@@ -6,9 +6,9 @@ import {ApiError} from '@fobless/protocol';
 import {fastify, type FastifyBaseLogger, type FastifyInstance} from 'fastify';
 import {
   jsonSchemaTransform,
-  serializerCompiler,
   validatorCompiler,
 } from 'fastify-type-provider-zod';
+import type {ZodType} from 'zod';
 import type {Settings} from '../settings/settings';
 import {MAX_BODY_BYTES, sendFailure, sendSocketFailure} from './failures';
 
@@ -29,7 +29,13 @@ export async function createApp(
     return503OnClosing: false,
   });
   app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  // An answer holds only what its schema names. The provider's serializer would
+  // encode it, which zod does not compile and is slow for a trip's points.
+  app.setSerializerCompiler<ZodType>(
+    ({schema}) =>
+      answer =>
+        JSON.stringify(schema.parse(answer)),
+  );
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler(() => {
     throw new ApiError('not_found', {message: 'There is no such route.'});
