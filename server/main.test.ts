@@ -75,7 +75,7 @@ test('at SIGTERM it finishes the request in progress, then exits', async () => {
     async () =>
       (
         await pool.query(
-          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
+          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock' and query ~ 'accounts'`,
         )
       ).rowCount,
   );

@@ -80,11 +80,19 @@ export function addRoutes(app: FastifyInstance, db: Db, handlers: Handlers) {
           return handle(input, {address});
         }
         const session = request.getDecorator<LiveSession>('session');
-        const vehicle =
-          typeof input.vehicleId === 'string'
-            ? await requireOwnedVehicle(db, session.accountId, input.vehicleId)
-            : undefined;
-        return handle(input, {address, session, vehicle});
+        if (typeof input.vehicleId !== 'string') {
+          return handle(input, {address, session});
+        }
+        const vehicle = await requireOwnedVehicle(
+          db,
+          session.accountId,
+          input.vehicleId,
+        );
+        // The id as stored, whatever its letter case in the request.
+        return handle(
+          {...input, vehicleId: vehicle.id},
+          {address, session, vehicle},
+        );
       },
     });
   }

@@ -15,8 +15,8 @@ const LETTER_JOBS: Job[] = [
 
 /**
  * Left to itself, the queue waits up to six hours between tries, and four for a
- * job whose process was killed. A tow alert cannot. After a week a mail is left
- * to run out of tries.
+ * job whose process was killed. A tow alert cannot. Anyone can ask for a sign-in
+ * mail to a bad address, so those are hurried for only an hour.
  */
 export const hurryMailJob = defineJob({
   name: 'hurry-mail',
@@ -34,7 +34,9 @@ export const hurryMailJob = defineJob({
       select from graphile_worker.reschedule_jobs(
         array(
           select id from ${letters}
-          and attempts > 0 and created_at > now() - interval '7 days'
+          and attempts > 0
+          and created_at > now() - case task_identifier
+            when ${signInMailJob.name} then interval '1 hour' else interval '7 days' end
         ),
         run_at => now(),
         attempts => 3
