@@ -1,20 +1,36 @@
 import type {BottomTabNavigationProp} from '@react-navigation/bottom-tabs';
-import {useNavigation, useNavigationState} from '@react-navigation/native';
-import {useEffect, useEffectEvent} from 'react';
+import {
+  useNavigation,
+  useNavigationState,
+  type NavigationState,
+} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useState} from 'react';
 import {useDiscardGuard, useDiscardQuestion} from '../../hooks/useDiscardGuard';
 import type {TabRoutes} from '../../navigation/routes';
 
+const shownIn = ({routes, index}: NavigationState) => routes[index]?.name;
+
 /**
- * Asks about unsaved edits on the way to another tab too. They would outlast
- * the visit, but the owner would take a flipped switch for one that is in force.
+ * Asks about unsaved edits on the way back, on the way to another tab, where a
+ * flipped switch would be taken to be in force, and before pairing, which ends
+ * on fresh tabs.
  */
 export function useLeaveGuard(unsaved: boolean, discard: () => void): void {
   const mayDiscard = useDiscardQuestion();
   const navigation = useNavigation<BottomTabNavigationProp<TabRoutes>>();
-  const onOtherTab = useNavigationState(
-    ({routes, index}) => routes[index]?.name !== 'Settings',
-  );
+  const onOtherTab = useNavigationState(shownIn) !== 'Settings';
+  const [pairing, setPairing] = useState(false);
   useDiscardGuard(unsaved);
+
+  useEffect(
+    () =>
+      navigation
+        .getParent()
+        ?.addListener('state', ({data}) =>
+          setPairing(shownIn(data.state) === 'PairUnit'),
+        ),
+    [navigation],
+  );
 
   const ask = useEffectEvent(async () => {
     if (await mayDiscard()) {
@@ -23,9 +39,10 @@ export function useLeaveGuard(unsaved: boolean, discard: () => void): void {
       navigation.navigate('Settings');
     }
   });
+  const leaving = onOtherTab || pairing;
   useEffect(() => {
-    if (unsaved && onOtherTab) {
+    if (unsaved && leaving) {
       void ask();
     }
-  }, [unsaved, onOtherTab]);
+  }, [unsaved, leaving]);
 }
