@@ -30,10 +30,12 @@ it.each([
   expect(bench.body).toEqual(before);
 });
 
-it('keeps the trunk shut while the car moves', async () => {
+it('keeps the trunk shut while the car moves, in a tunnel too', async () => {
   const phone = await bench.phoneAt(-60, false);
   await bench.set({ignitionOn: true});
   await bench.driveAt(50, 3);
+  bench.car.motion.gpsOn.set(false);
+  await bench.wait(60);
   expect(await phone.key.send(bench.vehicleId, 'trunk')).toMatchObject({
     error: 'moving',
   });

@@ -1,4 +1,10 @@
-import {inServiceMode, type CommandType, type Refusal} from '@fobless/protocol';
+import {
+  COMMAND_TIMEOUT_MS,
+  inServiceMode,
+  type CommandType,
+  type Refusal,
+} from '@fobless/protocol';
+import type {Sensors} from './Hardware';
 import type {Rules} from './Rules';
 import type {RuleContext} from './rules/RuleContext';
 import {Durable} from './storage/Durable';
@@ -12,6 +18,19 @@ export type Order = {commandId: string} & (
   {cmd: CommandType; keyId: string | null} | {cmd: 'unlock_auto'; keyId: string}
 );
 
+type Respond = (refusal: Refusal | null) => void;
+
+/** What the sensors must show before a command is acknowledged. */
+const DONE_WHEN: Partial<Record<Order['cmd'], (car: Sensors) => boolean>> = {
+  lock: car => car.locked,
+  arm: car => car.locked,
+  unlock: car => !car.locked,
+  unlock_auto: car => !car.locked,
+  trunk: car => car.trunkOpen,
+  start: car => car.engineRunning,
+  stop: car => !car.engineRunning,
+};
+
 interface Ledger {
   /** The highest frame counter of each key. */
   counters: Record<string, number>;
@@ -21,6 +40,8 @@ interface Ledger {
 /** Decides each command, and acts on it once. */
 export class Commands {
   private readonly ledger;
+  private unconfirmed: {cmd: Order['cmd']; respond: Respond; until: number}[] =
+    [];
   private readonly keyUsedAt = new Map<string, number>();
 
   constructor(
@@ -38,10 +59,10 @@ export class Commands {
   }
 
   /**
-   * Gives the refusal, or null when done. A repeated id gets its first outcome.
-   * Id and counter reach the flash before the car is touched.
+   * Responds with the refusal, or with null once the car shows the command done.
+   * A repeated id does not act again: id and counter reach the flash first.
    */
-  run(order: Order, counter?: number): Refusal | null {
+  run(order: Order, respond: Respond, counter?: number): void {
     const {outcomes} = this.ledger.value;
     const earlier = outcomes.find(
       ([commandId]) => commandId === order.commandId,
@@ -63,21 +84,41 @@ export class Commands {
         ? outcomes
         : [...outcomes.slice(1 - REMEMBERED), [order.commandId, refusal]],
     });
-    if (!earlier && !refusal) {
+    if (refusal) {
+      return respond(refusal);
+    }
+    if (!earlier) {
       this.act(order);
       this.noteUse(order.keyId);
       this.unit.changed();
     }
-    return refusal;
+    this.unconfirmed.push({
+      cmd: order.cmd,
+      respond,
+      until: this.unit.clock.uptime() + COMMAND_TIMEOUT_MS,
+    });
+    this.confirm();
   }
 
-  private refusalOf({cmd}: Order): Refusal | null {
+  confirm(): void {
+    const {car, clock} = this.unit;
+    const waiting = this.unconfirmed.filter(
+      ({until}) => clock.uptime() <= until,
+    );
+    const done = waiting.filter(
+      ({cmd}) => DONE_WHEN[cmd]?.(car.read()) ?? true,
+    );
+    this.unconfirmed = waiting.filter(each => !done.includes(each));
+    done.forEach(({respond}) => respond(null));
+  }
+
+  private refusalOf({cmd, keyId}: Order): Refusal | null {
     const {doorOpen, ignitionOn} = this.unit.car.read();
     const ifDoorOpen = doorOpen ? 'door_open' : null;
     const ifIgnitionOn = ignitionOn ? 'ignition_on' : null;
     switch (cmd) {
       case 'unlock_auto':
-        return this.rules.passiveEntry.refusalToUnlock();
+        return this.rules.passiveEntry.refusalToUnlock(keyId);
       case 'lock':
         return ifDoorOpen;
       case 'arm':
@@ -85,7 +126,7 @@ export class Commands {
       case 'stop':
         return ifIgnitionOn;
       case 'trunk':
-        return this.rules.immobilizer.carIsRolling ? 'moving' : null;
+        return this.rules.moving ? 'moving' : null;
       case 'start':
         if (this.rules.immobilizer.mode !== 'off') {
           return 'immobilized';
@@ -105,13 +146,15 @@ export class Commands {
       case 'unlock_auto':
         return passiveEntry.unlockFor(order.keyId);
       case 'lock':
+        passiveEntry.presence.hold(order.keyId);
         return car.setLocked(true);
       // Unlocking disarms and arming locks: an armed, open car would turn its siren on its owner.
       case 'unlock':
         passiveEntry.unlockedByHand();
-        car.setLocked(false);
-        return alarm.setArmed(false);
+        alarm.setArmed(false);
+        return car.setLocked(false);
       case 'arm':
+        passiveEntry.presence.hold(order.keyId);
         car.setLocked(true);
         return alarm.setArmed(true);
       case 'disarm':

@@ -41,7 +41,10 @@ export class Controller {
     this.commands = new Commands(context, this.rules);
 
     this.configuration.onChange = () => this.onConfiguration();
-    hardware.car.onChange(() => this.rules.onSensors());
+    hardware.car.onChange(() => {
+      this.rules.onSensors();
+      this.commands.confirm();
+    });
     hardware.gps.onFix(fix => this.rules.onFix(fix));
     this.onConfiguration();
     this.rules.onSensors();
@@ -104,12 +107,10 @@ export class Controller {
   private announce(): void {
     this.rules.tow.check();
     this.announcing = false;
-    const {
-      position,
-      cooldownLeftMs: _,
-      remoteStartLeftS,
-      ...steady
-    } = this.rules.facts();
+    // The countdowns and the voltage change all the time, and wait for the next snapshot.
+
+    const {position, cooldownLeftMs, batteryV, remoteStartLeftS, ...steady} =
+      this.rules.facts();
     const before = this.announced;
     this.announced = {
       state: JSON.stringify([steady, remoteStartLeftS > 0]),

@@ -16,7 +16,7 @@ export interface Sensors {
   tiltDeg: number;
 }
 
-/** The wiring to the car. Each output has taken effect, and shows in `read`, when it returns. */
+/** The wiring to the car. The sensors may follow an output by a few seconds, or never. */
 export interface Car {
   read(): Sensors;
   onChange(listener: () => void): void;

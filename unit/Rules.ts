@@ -52,7 +52,7 @@ export class Rules {
     this.ignition.onSensors(now);
     this.alarm.onSensors(now, before);
     this.tow.check();
-    this.remoteStart.onSensors(now);
+    this.remoteStart.onSensors(now, before);
     this.immobilizer.engageIfParked();
     this.passiveEntry.onSensors(now, before);
     this.unit.changed();
@@ -86,6 +86,14 @@ export class Rules {
     this.trips.onIgnition(this.sensors.ignitionOn);
   }
 
+  /** A driven car that has lost its fix counts as moving until it is seen to stop. */
+  get moving(): boolean {
+    const speedKmh = this.tracker.position?.speedKmh ?? 0;
+    return (
+      this.immobilizer.carIsRolling || (this.sensors.ignitionOn && speedKmh > 0)
+    );
+  }
+
   facts(): CarFacts {
     const {tiltDeg: _, batteryV, ...sensed} = this.unit.car.read();
     const {position} = this.tracker;
@@ -96,7 +104,6 @@ export class Rules {
       alarmSounding: this.alarm.sounding,
       immobilized: this.immobilizer.mode === 'on',
       immobilizePending: this.immobilizer.mode === 'pending',
-      lockHolds: this.passiveEntry.lockHolds,
       phonePresent: this.passiveEntry.presence.anyoneHere,
       cooldownLeftMs: this.passiveEntry.cooldownLeftMs,
       remoteStartLeftS: this.remoteStart.leftS,

@@ -38,6 +38,7 @@ export const refusalSchema = z.enum([
   'bluetooth_only',
   'key_not_recognised',
   'expired',
+  'held',
 ]);
 export type Refusal = z.infer<typeof refusalSchema>;
 

@@ -18,8 +18,6 @@ const flagsSchema = z.object({
   trunkOpen: z.boolean(),
   doorOpen: z.boolean(),
   alarmSounding: z.boolean(),
-  /** Locked by anything but a departure, so a phone that stays at the car must not undo it. */
-  lockHolds: z.boolean(),
   /** Some phone is at the car, so the unit will not lock it yet. */
   phonePresent: z.boolean(),
 });
@@ -100,7 +98,6 @@ export function dateSnapshot(
     trunkOpen: snapshot.trunkOpen,
     doorOpen: snapshot.doorOpen,
     alarmSounding: snapshot.alarmSounding,
-    lockHolds: snapshot.lockHolds,
     phonePresent: snapshot.phonePresent,
     vehicleId,
     source,

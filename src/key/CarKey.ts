@@ -82,9 +82,7 @@ export class CarKey {
     const delivery = this.deliver(order);
     this.handlers.report({kind: 'command', command: pending});
     const outcome = await delivery;
-    if (outcome.status === 'acked' && outcome.channel === 'ble') {
-      this.passive.onCommand(type);
-    }
+
     const command = {
       ...pending,
       ...outcome,
@@ -102,13 +100,13 @@ export class CarKey {
   close(): void {
     this.storedKey.close();
     this.link.close();
-    this.passive.close();
   }
 
   /** Bluetooth when connected, and the cloud otherwise. */
   private async deliver(order: Order<CommandType>): Promise<Outcome> {
     this.bluetooth.supersede(order.cmd);
     if (this.link.conversation) {
+      this.passive.onCommand(order.cmd);
       return this.bluetooth.send(order, () => this.tryCloudToo(order));
     }
     if (

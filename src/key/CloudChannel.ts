@@ -29,6 +29,9 @@ const codeOf = (error: unknown): ApiErrorCode =>
 
 /** Sends commands through the server, with this phone's proof where one is needed. */
 export class CloudChannel {
+  /** Commands go one after another, so that none overtakes the owner's last word. */
+  private last: Promise<unknown> = Promise.resolve();
+
   constructor(
     private readonly services: KeyServices,
     private readonly vehicleId: string,
@@ -38,12 +41,18 @@ export class CloudChannel {
 
   send(order: Order<CommandType>): Promise<Outcome> {
     const {clock} = this.services;
-    return new Promise(resolve => {
+    const before = this.last;
+    const outcome = new Promise<Outcome>(resolve => {
       const cancel = clock.after(order.deadline - clock.uptime(), () =>
         resolve(unconfirmed('cloud')),
       );
-      void this.post(order).then(resolve).finally(cancel);
+      void before
+        .then(() => this.post(order))
+        .then(resolve)
+        .finally(cancel);
     });
+    this.last = outcome;
+    return outcome;
   }
 
   async prove(

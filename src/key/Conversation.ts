@@ -17,7 +17,8 @@ import {writeFrame} from './writeFrame';
 
 /** A connection that brings nothing authentic for this long is dropped and made again. */
 const SILENCE_MS = 5000;
-const CARRY_AGAIN_MS = 30_000;
+/** A wiped unit takes no configuration of its last epoch, however often it is carried. */
+const MOST_CARRIES = 3;
 
 export type UnitFrame = FrameOf<'greeting' | 'heartbeat' | 'result' | 'state'>;
 
@@ -35,7 +36,7 @@ export class Conversation {
   private readonly silence;
   private signer: Signer;
   private lastCount = 0;
-  private carried = {version: 0, at: 0};
+  private carried = {version: 0, times: 0};
 
   constructor(
     private readonly services: Pick<KeyServices, 'clock' | 'crypto'>,
@@ -117,13 +118,10 @@ export class Conversation {
   /** Gives whether it carried the configuration. */
   carryIfNewer(unitVersion: number): boolean {
     const {configVersion: version, sealedConfig} = this.handlers.config();
-    const at = this.services.clock.uptime();
-    const due =
-      version > unitVersion &&
-      (version !== this.carried.version ||
-        at - this.carried.at >= CARRY_AGAIN_MS);
+    const times = version === this.carried.version ? this.carried.times : 0;
+    const due = version > unitVersion && times < MOST_CARRIES;
     if (due) {
-      this.carried = {version, at};
+      this.carried = {version, times: times + 1};
       this.carry(sealedConfig);
     }
     return due;

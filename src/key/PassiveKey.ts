@@ -3,7 +3,6 @@ import {
   LINK_LOSS_MS,
   PRESENCE_MS,
   HEARTBEAT_MS,
-  Timer,
   type CommandType,
   type Nonce,
   type Snapshot,
@@ -30,14 +29,12 @@ interface PassiveHandlers {
 /** Runs the proximity engine on the unit's heartbeat, and tells the unit what it decides. */
 export class PassiveKey {
   private readonly engine = new ProximityEngine();
-  private readonly linkLoss;
   private car: Snapshot | null = null;
   private unanswered: Nonce | null = null;
   private told: {whereabouts: Whereabouts; at: number} = {
     whereabouts: 'unsure',
     at: -Infinity,
   };
-  private stillForMs: number | null = null;
   private measuring = false;
 
   constructor(
@@ -45,17 +42,10 @@ export class PassiveKey {
     private readonly link: CarLink,
     private readonly bluetooth: BluetoothChannel,
     private readonly handlers: PassiveHandlers,
-  ) {
-    // Only the owner's warning hangs on this timer. The unit does the locking.
-    this.linkLoss = new Timer(services.clock, () => {
-      this.engine.advance(services.clock.uptime());
-      this.noteWhereabouts(-Infinity);
-    });
-  }
+  ) {}
 
   onFrame(frame: UnitFrame): void {
     const now = this.services.clock.uptime();
-    this.linkLoss.stop();
     this.engine.thresholds =
       this.handlers.settings().passiveEntry ?? this.engine.thresholds;
     this.engine.onContact(now);
@@ -79,11 +69,8 @@ export class PassiveKey {
   onDrop(): void {
     this.engine.average.clear();
     this.unanswered = null;
-    this.linkLoss.start(LINK_LOSS_MS);
-  }
-
-  close(): void {
-    this.linkLoss.stop();
+    // Told now, because a phone in a pocket may be asleep by the time that the unit locks.
+    this.noteTold('gone', -Infinity);
   }
 
   private get enabled(): boolean {
@@ -99,8 +86,8 @@ export class PassiveKey {
     const {conversation} = this.link;
     this.measuring = true;
     motion.stillForMs().then(
-      ms => (this.stillForMs = ms),
-      () => (this.stillForMs = null),
+      ms => (this.engine.stillForMs = ms),
+      () => (this.engine.stillForMs = null),
     );
     const rssi = (await conversation?.link.readRssi().catch(() => 0)) ?? 0;
     this.measuring = false;
@@ -111,7 +98,7 @@ export class PassiveKey {
     this.engine.onReading(rssi, now);
     if (
       this.enabled &&
-      this.engine.wantsUnlock(now, this.stillForMs) &&
+      this.engine.wantsUnlock(now) &&
       !this.bluetooth.isBusyWith('unlock_auto')
     ) {
       void this.unlock();
@@ -126,37 +113,34 @@ export class PassiveKey {
     const {error} = await this.bluetooth.send(
       newOrder(this.services, 'unlock_auto', UNLOCK_LIFE_MS),
     );
-    if (error === 'service_mode') {
-      this.engine.hold(this.services.clock.uptime());
+    if (error === 'held' || error === 'service_mode') {
+      this.engine.hold();
     }
   }
 
   private answer(): void {
     const now = this.services.clock.uptime();
     const nonce = this.unanswered;
+    const whereabouts = this.enabled ? this.engine.whereabouts(now) : 'off';
     const due = now - this.told.at > PRESENCE_MS - HEARTBEAT_MS / 2;
-    if (nonce && (due || this.whereabouts !== this.told.whereabouts)) {
+    if (nonce && (due || whereabouts !== this.told.whereabouts)) {
       this.unanswered = null;
       this.link.conversation?.send({
         type: 'presence',
         nonce,
-        whereabouts: this.whereabouts,
+        whereabouts,
         lockAfterS: LINK_LOSS_MS / 1000,
       });
-      this.noteWhereabouts(now);
+      this.noteTold(whereabouts, now);
     }
   }
 
-  private get whereabouts(): Whereabouts {
-    return this.enabled ? this.engine.whereabouts : 'off';
-  }
-
-  private noteWhereabouts(toldAt: number): void {
-    const {car, whereabouts} = this;
+  private noteTold(whereabouts: Whereabouts, at: number): void {
+    const {car} = this;
     const left =
       this.told.whereabouts === 'here' &&
       (whereabouts === 'around' || whereabouts === 'gone');
-    this.told = {whereabouts, at: toldAt};
+    this.told = {whereabouts, at};
     if (left && car && !car.locked && !car.ignitionOn) {
       this.handlers.onLeft();
     }

@@ -18,7 +18,12 @@ const BESIDE_DB = 8;
 
 type Car = Pick<
   Snapshot,
-  'locked' | 'lockHolds' | 'ignitionOn' | 'engineRunning' | 'cooldownLeftMs'
+  | 'locked'
+  | 'doorOpen'
+  | 'trunkOpen'
+  | 'ignitionOn'
+  | 'engineRunning'
+  | 'cooldownLeftMs'
 >;
 
 /**
@@ -27,51 +32,51 @@ type Car = Pick<
  */
 export class ProximityEngine {
   thresholds: Thresholds = DEFAULT_SETTINGS;
+  /** Null with no sensor data. */
+  stillForMs: number | null = null;
   readonly average = new SignalAverage();
   private place: Exclude<Whereabouts, 'off'> = 'unsure';
-  /** The signal has reached the unlock threshold since the phone last left. */
-  private arrived = false;
-  /** The car was locked with this phone beside it, and stays locked until the phone has left. */
+  /** The unit will not unlock for this phone until it has left, so there is no use in asking. */
   private held = false;
+  /** Unlocked by hand from this phone, and the signal has yet to say from how far. */
+  private unlockedByHand = false;
   private closeAt: number | null = null;
   private contactAt: number | null = null;
   private quietUntil = 0;
   private car: Car | null = null;
 
-  get whereabouts(): Whereabouts {
-    return this.place;
+  /** With no average to go on, a phone that has been away leaves the matter to the unit. */
+  whereabouts(now: number): Whereabouts {
+    return this.place === 'gone' && this.average.at(now) === null
+      ? 'unsure'
+      : this.place;
   }
 
-  /** Applies the rules that only time triggers. */
-  advance(now: number): void {
+  /** The unit was heard. This applies the rules that only time triggers. */
+  onContact(now: number): void {
+    const {car} = this;
     if (this.contactAt !== null && now - this.contactAt >= LINK_LOSS_MS) {
-      // What the car did meanwhile was not done in this phone's presence.
-      this.car = null;
       this.average.clear();
       this.leave('gone');
-    } else if (this.closeAt === null || this.car?.ignitionOn) {
+    } else if (
+      this.closeAt === null ||
+      car?.ignitionOn ||
+      car?.doorOpen ||
+      car?.trunkOpen
+    ) {
       this.closeAt = now;
-    } else if (now - this.closeAt >= SETTLED_MS) {
-      this.leave(this.place === 'gone' ? 'gone' : 'around');
+    } else if (now - this.closeAt >= SETTLED_MS && this.place !== 'gone') {
+      this.leave('around');
     }
-  }
-
-  /** The unit was heard. */
-  onContact(now: number): void {
-    this.advance(now);
     this.contactAt = now;
   }
 
   onCar(car: Car, now: number): void {
-    const before = this.car;
     this.car = car;
     this.quietUntil = now + car.cooldownLeftMs;
-    if (before && !before.locked && car.lockHolds) {
-      this.holdIfBeside(now);
-    }
-    // Seeing the key turned shows that the phone is aboard, however weak its signal.
-    if (before && !before.ignitionOn && car.ignitionOn) {
-      this.beHere(now);
+    // A phone that is connected while the ignition is on is aboard, however weak its signal.
+    if (car.ignitionOn) {
+      this.arrive(now);
     }
   }
 
@@ -82,9 +87,10 @@ export class ProximityEngine {
     if (average === null) {
       return;
     }
-    if (average >= unlockRssi) {
-      this.arrived = true;
+    if (this.unlockedByHand && average >= lockRssi) {
       this.beHere(now);
+    } else if (average >= unlockRssi) {
+      this.arrive(now);
     } else if (average < lockRssi && !this.car?.ignitionOn) {
       this.leave('gone');
     } else if (
@@ -93,27 +99,28 @@ export class ProximityEngine {
     ) {
       this.place = 'around';
     }
+    this.unlockedByHand = false;
   }
 
-  /** The unit has carried out this phone's own command. */
+  /** This phone is sending a command over Bluetooth. */
   onCommand(type: CommandType, now: number): void {
-    if (type === 'lock' || type === 'arm') {
-      this.holdIfBeside(now);
-    } else if (
-      type === 'unlock' &&
-      (this.average.at(now) ?? -Infinity) >= this.thresholds.lockRssi
-    ) {
+    const beside =
+      (this.average.at(now) ?? 0) >= this.thresholds.unlockRssi - BESIDE_DB;
+    const locks = type === 'lock' || type === 'arm';
+    this.unlockedByHand ||= type === 'unlock';
+    if (locks && beside) {
       this.beHere(now);
+      this.hold();
+    } else if (locks && this.place === 'here') {
+      this.leave('around');
     }
   }
 
-  /** No unlock until the phone has left and come back. */
-  hold(now: number): void {
+  hold(): void {
     this.held = true;
-    this.closeAt = now;
   }
 
-  wantsUnlock(now: number, stillForMs: number | null): boolean {
+  wantsUnlock(now: number): boolean {
     const {car} = this;
     return (
       car !== null &&
@@ -121,18 +128,22 @@ export class ProximityEngine {
       !car.engineRunning &&
       !car.ignitionOn &&
       !this.held &&
+      !this.still &&
       now >= this.quietUntil &&
-      (stillForMs ?? 0) < STILL_MS &&
       (this.average.at(now) ?? -Infinity) >= this.thresholds.unlockRssi
     );
   }
 
-  private holdIfBeside(now: number): void {
-    if (
-      this.arrived ||
-      (this.average.at(now) ?? 0) >= this.thresholds.unlockRssi - BESIDE_DB
-    ) {
-      this.hold(now);
+  private get still(): boolean {
+    return (this.stillForMs ?? 0) >= STILL_MS;
+  }
+
+  /** A phone on a table indoors does not come to the car. One left in the car stays there, or it would be locked in. */
+  private arrive(now: number): void {
+    if (!this.still || this.place === 'here') {
+      this.beHere(now);
+    } else if (this.place === 'unsure') {
+      this.closeAt = now;
     }
   }
 
@@ -143,6 +154,6 @@ export class ProximityEngine {
 
   private leave(place: 'around' | 'gone'): void {
     this.place = place;
-    this.arrived = this.held = false;
+    this.held = false;
   }
 }

@@ -52,7 +52,7 @@ export type KeyReport =
   | {kind: 'command'; command: Command}
   /** The server's view of the car, which came with a cloud command's outcome. */
   | {kind: 'cloudStatus'; status: CloudStatus}
-  /** The phone has left a car that was unlocked with the ignition off. The unit should now lock it. */
+  /** The phone has left, or lost its link to, a car that is unlocked with the ignition off. */
   | {kind: 'left'; vehicleId: string};
 
 /** One reading, for a live meter. `average` is what the thresholds are held against. */

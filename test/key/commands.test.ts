@@ -82,6 +82,20 @@ describe('over Bluetooth', () => {
     expect(bench.actuations).toEqual(['lock']);
   });
 
+  it('acknowledges only what the sensors show', async () => {
+    bench.jamNextMotor();
+    const jammed = tap('unlock');
+    await bench.wait(10);
+    bench.jamNextMotor();
+    const slow = tap('unlock');
+    await bench.wait(1);
+    await bench.set({locked: false});
+    expect([(await jammed).status, (await slow).status]).toEqual([
+      'timeout',
+      'acked',
+    ]);
+  });
+
   it('counts for each phone apart', async () => {
     const other = await bench.phoneAt(-70, false);
     const statuses = [];
@@ -163,6 +177,23 @@ describe('out of range', () => {
       status: 'failed',
       error: 'no_connection',
     });
+  });
+
+  it('posts commands in the order tapped, however slow the first is', async () => {
+    const delays = [3000, 0];
+    phone.api.readTime = () =>
+      new Promise(resolve =>
+        bench.clock.after(delays.shift()!, () => resolve({now: SERVER_NOW})),
+      );
+    const sendCommand = jest.spyOn(phone.api, 'sendCommand');
+    tap('unlock');
+    await bench.wait(1);
+    tap('arm');
+    await bench.wait(3);
+    expect(sendCommand.mock.calls.map(([{type}]) => type)).toEqual([
+      'unlock',
+      'arm',
+    ]);
   });
 
   it('calls a command unconfirmed when its answer is lost', async () => {

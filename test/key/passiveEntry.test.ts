@@ -214,12 +214,12 @@ describe('walking away', () => {
     expect(bench.automatic()).toEqual(['lock_auto']);
   });
 
-  it('tells the app that the phone has left an open car', async () => {
+  it('tells the app at once, before it can fall asleep, that the phone has left an open car', async () => {
     const phone = await ownerAtOpenCar();
     const kinds: string[] = [];
     phone.onReport = report => kinds.push(report.kind);
-    await stay(phone, null, 9);
-    expect(kinds).toEqual(['link', 'left']);
+    await stay(phone, null, 0);
+    expect(kinds).toEqual(['left', 'link']);
   });
 });
 
@@ -254,7 +254,102 @@ describe('staying about', () => {
   });
 });
 
+describe('in and about the car', () => {
+  it('takes an open trunk as use, so that a phone put in it is not locked in', async () => {
+    await bench.phoneAt(-55);
+    await bench.wait(3);
+    await bench.set({trunkOpen: true});
+    await bench.wait(90);
+    await bench.set({trunkOpen: false});
+    expect(bench.body.locked).toBe(false);
+  });
+
+  it('keeps a phone that was left lying in the car from being locked in', async () => {
+    const phone = await ownerAtOpenCar();
+    phone.stillForMs = 600_000;
+    await bench.wait(400);
+    phone.launch();
+    await bench.wait(400);
+    expect(bench.body.locked).toBe(false);
+  });
+
+  it('is not kept open by a phone on a table indoors', async () => {
+    const indoors = new RigPhone(bench);
+    indoors.stillForMs = 600_000;
+    await stay(indoors, -62, 5);
+    await stay(await ownerAtOpenCar(), null, 8);
+    expect(bench.body.locked).toBe(true);
+  });
+
+  it('knows that a weak phone is aboard after its link dropped on the way', async () => {
+    const phone = await ownerAtOpenCar();
+    await bench.set({ignitionOn: true});
+    await stay(phone, null, 10);
+    await stay(phone, -70, 60);
+    await bench.set({ignitionOn: false});
+    await bench.wait(60);
+    expect(bench.body.locked).toBe(false);
+  });
+
+  it('starts the five minutes again when a door is used', async () => {
+    await stay(await ownerAtOpenCar(), -70, 290);
+    await bench.openAndShutDoor();
+    await bench.wait(200);
+    expect(bench.body.locked).toBe(false);
+  });
+
+  it('locks a car that locked itself on the move, after a driver with a dead phone gets out', async () => {
+    const phone = await ownerAtOpenCar();
+    await bench.set({ignitionOn: true, locked: true});
+    await stay(phone, null, 600);
+    await bench.set({ignitionOn: false});
+    await bench.wait(30);
+    await bench.set({locked: false});
+    await bench.wait(2);
+    await bench.openAndShutDoor();
+    expect(bench.body.locked).toBe(true);
+    expect(bench.events('alarm')).toEqual([]);
+  });
+
+  it('tries a lock again that the motor missed, and logs it only once it has happened', async () => {
+    const phone = await ownerAtOpenCar();
+    bench.jamNextMotor();
+    await stay(phone, null, 9);
+    expect(bench.automatic()).toEqual(['unlock_auto']);
+    await bench.wait(3);
+    expect(bench.automatic()).toEqual(['unlock_auto', 'lock_auto']);
+  });
+});
+
 describe('commands by hand', () => {
+  it('holds a lock through a relaunch of the app and an outage of the unit', async () => {
+    const phone = await ownerAtOpenCar();
+    await phone.key.send(bench.vehicleId, 'arm');
+    phone.launch();
+    await bench.wait(30);
+    bench.car.powerOff();
+    await bench.wait(30);
+    await bench.restartUnit();
+    await bench.wait(30);
+    expect(bench.state).toMatchObject({locked: true, armed: true});
+  });
+
+  it('unlocks for an owner who locked from a few steps away and then comes back', async () => {
+    const phone = await ownerAtOpenCar();
+    await stay(phone, -78, 5);
+    await phone.key.send(bench.vehicleId, 'lock');
+    await stay(phone, -55, 5);
+    expect(bench.body.locked).toBe(false);
+  });
+
+  it('locks behind a phone that unlocked by hand before it had five readings', async () => {
+    const phone = await bench.phoneAt(-72);
+    await phone.key.send(bench.vehicleId, 'unlock');
+    await bench.wait(10);
+    await stay(phone, -92, 3);
+    expect(bench.body.locked).toBe(true);
+  });
+
   it('holds a lock made beside the car until the phone has left and come back', async () => {
     const phone = await ownerAtOpenCar();
     await phone.key.send(bench.vehicleId, 'lock');

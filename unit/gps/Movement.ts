@@ -1,5 +1,5 @@
 import {bearingDeg, distanceM, type LatLon} from '@fobless/protocol';
-import {TOP_SPEED_KMH, type TimedFix} from './FixFilter';
+import {speedBetween, type TimedFix} from './FixFilter';
 import {MOVING_KMH, Standstill} from './Standstill';
 
 export interface Position extends LatLon {
@@ -96,11 +96,3 @@ export class Movement {
     return from ? speedBetween(from, fix) : 0;
   }
 }
-
-type Timed = LatLon & {at: number};
-
-const speedBetween = (from: Timed, to: Timed) =>
-  Math.min(
-    TOP_SPEED_KMH,
-    (distanceM(from, to) * 3600) / Math.max(1000, to.at - from.at),
-  );

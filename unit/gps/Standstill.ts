@@ -7,7 +7,8 @@ const DRIFT_M = 50;
 /** The centre is the mean of the first fixes only, so that a slow tow cannot drag it along. */
 const FIXES_IN_CENTRE = 30;
 const STRAYS_TO_LEAVE = 3;
-const PROGRESS_M = 20;
+const PROGRESS_M = 40;
+const PULL_AWAY_M = 10;
 const STAYED_AWAY_MS = 10_000;
 /** A standing receiver reports a few km/h now and then, but not this, and not twice running. */
 const SURELY_MOVING_KMH = 8;
@@ -24,7 +25,7 @@ function leadsAway(fixes: TimedFix[]): boolean {
   return (
     fixes.length === FIXES_IN_LINE &&
     Math.max(...steps) <= path / 2 &&
-    distanceM(fixes[0]!, fixes.at(-1)!) >= Math.max(PROGRESS_M / 2, 0.9 * path)
+    distanceM(fixes[0]!, fixes.at(-1)!) >= Math.max(PULL_AWAY_M, 0.9 * path)
   );
 }
 
@@ -67,8 +68,9 @@ export class Standstill {
     return (
       this.strays.length >= STRAYS_TO_LEAVE &&
       (reportsMoving(fix) ||
-        distanceM(this.centre, fix) - distanceM(this.centre, first) >=
-          PROGRESS_M ||
+        (fix.speedKmh === null &&
+          distanceM(this.centre, fix) - distanceM(this.centre, first) >=
+            PROGRESS_M) ||
         fix.at - first.at >= STAYED_AWAY_MS)
     );
   }

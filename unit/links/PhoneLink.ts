@@ -55,6 +55,7 @@ export class PhoneLink implements ConnectionHandlers<Uint8Array> {
     if (this.session?.proved) {
       this.unit.rules.passiveEntry.presence.disconnected(this.session.keyId);
     }
+    this.session = null;
   }
 
   private onFrame(frame: Frame): void {
@@ -107,13 +108,18 @@ export class PhoneLink implements ConnectionHandlers<Uint8Array> {
       counter > commands.counterOf(keyId) &&
       session.spend(frame.nonce, frame.validMs)
     ) {
-      const refusal = commands.run(frame, counter);
-      this.send(session, {
-        type: 'result',
-        commandId,
-        refusal,
-        ...this.stateFor(session),
-      });
+      commands.run(
+        frame,
+        refusal =>
+          this.session === session &&
+          this.send(session, {
+            type: 'result',
+            commandId,
+            refusal,
+            ...this.stateFor(session),
+          }),
+        counter,
+      );
     }
   }
 

@@ -107,22 +107,32 @@ export class ServerLink {
         return this.sendReports();
       case 'config':
         return configuration.offer(fromBase64(message.sealedConfig));
-      case 'command': {
-        const refusal =
-          this.objectionTo(message) ?? this.unit.commands.run(message);
-        return this.send({
-          type: 'result',
-          commandId: message.commandId,
-          refusal,
-          state: this.unit.snapshot(),
-        });
-      }
+      case 'command':
+        return this.onCommand(message);
       case 'ack':
         outbox.dropThrough(message.seq);
         this.resend.stop();
         return this.sendReports();
       case 'pong':
         return calendar.correct(message.now);
+    }
+  }
+
+  private onCommand(message: CommandMessage): void {
+    const {commandId} = message;
+    const respond = (refusal: Refusal | null) =>
+      this.welcomed &&
+      this.send({
+        type: 'result',
+        commandId,
+        refusal,
+        state: this.unit.snapshot(),
+      });
+    const objection = this.objectionTo(message);
+    if (objection) {
+      respond(objection);
+    } else {
+      this.unit.commands.run(message, respond);
     }
   }
 

@@ -4,6 +4,8 @@ import {Durable} from '../storage/Durable';
 import type {RuleContext} from './RuleContext';
 
 const SIREN_MS = 30_000;
+/** A released lid may stay down until the owner has walked round to lift it. */
+const TRUNK_ALLOWED_MS = 60_000;
 
 const SENSOR_OF = {
   door: 'doorOpen',
@@ -16,7 +18,7 @@ export class Alarm {
   private readonly record;
   private readonly siren;
   private readonly causes = new Set<AlarmCause>();
-  private trunkAllowed = false;
+  private trunkAllowedUntil = 0;
 
   constructor(private readonly unit: RuleContext) {
     this.record = new Durable(unit.flash, 'alarm', {armed: false});
@@ -42,7 +44,7 @@ export class Alarm {
 
   /** The owner's own opening of the trunk raises no alarm. */
   openTrunk(): void {
-    this.trunkAllowed ||= !this.unit.car.read().trunkOpen;
+    this.trunkAllowedUntil = this.unit.clock.uptime() + TRUNK_ALLOWED_MS;
     this.unit.car.openTrunk();
   }
 
@@ -51,8 +53,11 @@ export class Alarm {
       if (!now[SENSOR_OF[cause]] || before[SENSOR_OF[cause]]) {
         continue;
       }
-      if (cause === 'trunk' && this.trunkAllowed) {
-        this.trunkAllowed = false;
+      if (
+        cause === 'trunk' &&
+        this.unit.clock.uptime() < this.trunkAllowedUntil
+      ) {
+        this.trunkAllowedUntil = 0;
       } else if (this.armed && !this.causes.has(cause)) {
         this.causes.add(cause);
         this.unit.car.setSiren(true);

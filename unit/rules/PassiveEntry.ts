@@ -13,6 +13,8 @@ import {Presence} from './Presence';
 import type {RuleContext} from './RuleContext';
 
 const RELOCK_MS = 60_000;
+/** A lock that its sensor does not confirm is tried again, ever more rarely, to spare the motor. */
+const MOTOR_MS = 3000;
 
 /** Automatic unlock, the walk-away lock, and the lock after an unlock that nobody used. */
 export class PassiveEntry {
@@ -22,6 +24,8 @@ export class PassiveEntry {
   private relockAt: number;
   private quietUntil = 0;
   private stepOutUntil = 0;
+  private attempt: {lock: boolean; until: number} | null = null;
+  private tries = 0;
 
   constructor(
     private readonly unit: RuleContext,
@@ -32,7 +36,6 @@ export class PassiveEntry {
       left: false,
       /** Unlocked automatically, and no door has opened since. */
       unused: false,
-      lockedByDeparture: false,
     });
     this.presence = new Presence(unit, () => this.onDeparture());
     this.retry = new Timer(unit.clock, () => this.lockIfDue());
@@ -41,10 +44,6 @@ export class PassiveEntry {
 
   get cooldownLeftMs(): number {
     return Math.max(0, Math.ceil(this.quietUntil - this.unit.clock.uptime()));
-  }
-
-  get lockHolds(): boolean {
-    return this.unit.car.read().locked && !this.record.value.lockedByDeparture;
   }
 
   hear(
@@ -60,10 +59,13 @@ export class PassiveEntry {
     this.unit.changed();
   }
 
-  refusalToUnlock(): Refusal | null {
+  refusalToUnlock(keyId: string): Refusal | null {
     const {engineRunning, ignitionOn} = this.unit.car.read();
     if (this.paused) {
       return 'service_mode';
+    }
+    if (this.presence.isHeld(keyId)) {
+      return 'held';
     }
     if (engineRunning || ignitionOn) {
       return 'engine_running';
@@ -77,7 +79,8 @@ export class PassiveEntry {
     if (car.read().locked) {
       this.relockAt = clock.uptime() + RELOCK_MS;
       this.record.update({unused: true});
-      this.act(false);
+      this.alarm.setArmed(false);
+      this.drive(false);
     }
   }
 
@@ -88,16 +91,16 @@ export class PassiveEntry {
   }
 
   onSensors(now: Sensors, before: Sensors): void {
-    if (now.locked) {
-      this.record.update({left: false, unused: false});
-    } else {
-      const used = now.doorOpen || now.ignitionOn;
-      this.record.update({
-        lockedByDeparture: false,
-        unused: this.record.value.unused && !used,
-      });
+    if (now.doorOpen || now.trunkOpen || now.ignitionOn) {
+      this.record.update({unused: false});
     }
-    if (before.ignitionOn && !now.ignitionOn) {
+    if (now.locked !== before.locked) {
+      this.onLocks(now);
+    }
+    if (
+      (before.ignitionOn && !now.ignitionOn) ||
+      (before.locked && !now.locked && this.record.value.left)
+    ) {
       // A driver whose phone died on the way gets out before the car locks and arms.
       this.stepOutUntil = this.unit.clock.uptime() + LINK_LOSS_MS;
     }
@@ -115,7 +118,9 @@ export class PassiveEntry {
   }
 
   private onDeparture(): void {
-    if (!this.presence.anyoneHere && !this.unit.car.read().locked) {
+    const {locked, ignitionOn} = this.unit.car.read();
+    // A car that locked itself on the move is opened again to let its driver out.
+    if (!this.presence.anyoneHere && (!locked || ignitionOn)) {
       this.record.update({left: true});
       this.lockIfDue();
     }
@@ -136,20 +141,39 @@ export class PassiveEntry {
       this.quietUntil,
       this.stepOutUntil,
       left ? 0 : this.relockAt,
+      this.attempt?.until ?? 0,
     );
     const wait = dueAt - this.unit.clock.uptime();
     if (wait > 0) {
       this.retry.start(wait);
     } else {
-      this.act(true);
-      this.record.update({left: false, unused: false, lockedByDeparture: left});
+      this.drive(true);
+      this.retry.start(MOTOR_MS);
     }
   }
 
-  private act(lock: boolean): void {
+  private drive(lock: boolean): void {
+    this.attempt = {
+      lock,
+      until: this.unit.clock.uptime() + MOTOR_MS * 2 ** this.tries,
+    };
+    this.tries = lock ? Math.min(this.tries + 1, 8) : 0;
     this.unit.car.setLocked(lock);
-    this.alarm.setArmed(lock);
-    this.quietUntil = this.unit.clock.uptime() + COOLDOWN_MS;
-    this.unit.log(lock ? 'lock_auto' : 'unlock_auto');
+  }
+
+  /** An automatic action is logged only once the sensor shows it. */
+  private onLocks({locked, ignitionOn}: Sensors): void {
+    const now = this.unit.clock.uptime();
+    if (this.attempt?.lock === locked && now <= this.attempt.until) {
+      this.alarm.setArmed(locked);
+      this.quietUntil = now + COOLDOWN_MS;
+      this.unit.log(locked ? 'lock_auto' : 'unlock_auto');
+    }
+    this.attempt = null;
+    this.tries = 0;
+    if (locked && !ignitionOn) {
+      this.presence.hold();
+      this.record.update({left: false, unused: false});
+    }
   }
 }

@@ -8,6 +8,8 @@ interface Phone {
   place: keyof typeof NEARNESS;
   /** The phone's own rule: silence for this long means that it has left. */
   lockAfterMs: number;
+  /** The car was locked with this phone beside it, and stays locked until the phone has left. */
+  held: boolean;
 }
 
 /** Which phones are about the car. It outlasts a restart, so that no departure goes unnoticed. */
@@ -48,14 +50,34 @@ export class Presence {
     }
     const before = this.phones[keyId]?.place ?? 'gone';
     const place = whereabouts === 'unsure' ? before : whereabouts;
+    const held = place === 'here' && this.isHeld(keyId);
     this.record.update({
-      phones: {...this.phones, [keyId]: {place, lockAfterMs}},
+      phones: {...this.phones, [keyId]: {place, lockAfterMs, held}},
     });
     this.expect(keyId, askedAt + PRESENCE_MS + lockAfterMs);
     this.lost.delete(keyId);
     if (NEARNESS[place] < NEARNESS[before]) {
       this.onDeparture();
     }
+  }
+
+  isHeld(keyId: string): boolean {
+    return this.phones[keyId]?.held ?? false;
+  }
+
+  /** Holds every phone that is here, and the one that asked for the lock, whose word may still be on its way. */
+  hold(askedBy: string | null = null): void {
+    const phones = Object.entries(this.phones).map(
+      ([keyId, phone]) =>
+        [
+          keyId,
+          {
+            ...phone,
+            held: phone.held || phone.place === 'here' || keyId === askedBy,
+          },
+        ] as const,
+    );
+    this.record.update({phones: Object.fromEntries(phones)});
   }
 
   disconnected(keyId: string): void {

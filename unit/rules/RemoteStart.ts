@@ -35,8 +35,11 @@ export class RemoteStart {
   }
 
   /** The ignition takes over, and a stalled engine is not cranked again. */
-  onSensors({ignitionOn, engineRunning}: Sensors): void {
-    if (this.timer.running && (ignitionOn || !engineRunning)) {
+  onSensors({ignitionOn, engineRunning}: Sensors, before: Sensors): void {
+    if (
+      this.timer.running &&
+      (ignitionOn || (before.engineRunning && !engineRunning))
+    ) {
       this.stop();
     }
   }

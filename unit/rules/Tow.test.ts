@@ -54,6 +54,25 @@ it('sits out 8 hours of jitter and lone jumps, then raises exactly one tow', asy
   expect(bench.state?.position?.lat).toBe(48.007);
 });
 
+it('sits out a few seconds of drift beyond 50 m while the receiver reports no speed', async () => {
+  await bench.feed(
+    [0, 0, 30, 55, 70, 100, 40, 0].map(metres => ({
+      ...offset(metres, 0),
+      speedKmh: 0,
+    })),
+    1,
+  );
+  expect(bench.events()).toEqual([]);
+});
+
+it('alerts once for a tow that passes the parking place again', async () => {
+  await bench.feed(
+    [0, 0, 1, 2, 3, 2, 1, 0, -1, -2].map(steps => north(steps)),
+    5,
+  );
+  expect(bench.events('tow')).toHaveLength(1);
+});
+
 it('notices a car that is pushed away at walking pace', async () => {
   await bench.feed(
     Array.from({length: 90}, (_, metres) => offset(metres, 0)),

@@ -68,9 +68,11 @@ export class Tow {
       return;
     }
     const movedM = distanceM(origin, {lat, lon});
-    if (moving && movedM > TOW_M) {
+    if (movedM > TOW_M) {
       this.raise(Math.round(movedM));
-      this.settled.start(SETTLED_MS);
+      if (moving) {
+        this.settled.start(SETTLED_MS);
+      }
     }
   }
 

@@ -36,11 +36,16 @@ it('leaves out a wild fix, at the start or on the way', async () => {
   expect(lats()).toEqual([48, 48.001, 48.003]);
 });
 
-it('leaves out a sideways jump between two close fixes', async () => {
-  const fixes = Array.from({length: 11}, (_, second) => north(second / 10, 40));
-  fixes[5] = {...fixes[5], lon: 11.0011};
-  expect((await trip(fixes, 1)).distanceM).toBe(111);
-});
+it.each([40, null])(
+  'leaves out a sideways jump between two close fixes, with speed %p',
+  async speed => {
+    const fixes = Array.from({length: 11}, (_, second) =>
+      north(second / 10, speed),
+    );
+    fixes[8] = {...fixes[8], lon: 11.0011};
+    expect((await trip(fixes, 1)).distanceM).toBe(111);
+  },
+);
 
 it.each([0, null])(
   'adds nothing for drift and jumps at a red light, with speed %p',

@@ -41,7 +41,6 @@ export const snapshot = (
   trunkOpen: false,
   doorOpen: false,
   alarmSounding: false,
-  lockHolds: false,
   phonePresent: false,
   batteryV: 12.6,
   remoteStartLeftS: 0,
