@@ -1,5 +1,3 @@
-// Loaded here first, so that compiling it counts against no test's time.
-import '../../src/store/startApp';
 import {MemoryApi} from '../../dev/api/MemoryApi';
 import {SimulatedCar} from '../../dev/car/SimulatedCar';
 import {portableCrypto} from '../../dev/standins/portableCrypto';
@@ -10,15 +8,6 @@ import {WholePhone} from '../../test/doubles/WholePhone';
 const OWNER = {email: 'owner@example.com', password: 'a long password'};
 const UNIT = {serial: 'FB-0001', code: '042017', secret: new Uint8Array(32)};
 const STEP_MS = 50;
-
-beforeEach(() => {
-  jest.useFakeTimers({
-    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
-  });
-});
-afterEach(() => {
-  jest.useRealTimers();
-});
 
 /** The real unit at the far end of the phone's Bluetooth. */
 function createWorld(system: System) {

@@ -1,3 +1,5 @@
+// Loaded here first, so that compiling it counts against no test's time.
+import '../../src/store/startApp';
 import type {Clock} from '@fobless/protocol';
 import type {CloudServices} from '../../src/services/Services';
 import type {Runtime} from '../../src/store/startApp';
@@ -10,6 +12,16 @@ import {mockPermissions, PermissionsDouble} from './PermissionsDouble';
 import {PhoneDouble} from './PhoneDouble';
 import {StorageDouble} from './StorageDouble';
 import {EmitterDouble, launch, type System} from './system';
+
+// The app's timers must not outlive a test.
+beforeEach(() => {
+  jest.useFakeTimers({
+    doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'],
+  });
+});
+afterEach(() => {
+  jest.useRealTimers();
+});
 
 /** Every native module that index.js needs. */
 export class WholePhone {
@@ -46,8 +58,9 @@ export class WholePhone {
     jest.clearAllTimers();
     this.modules.BlePlx.endProcess();
     this.modules.RNBackgroundActions.running = null;
-    const {AppState} = launch(this.system, this.modules);
+    const {AppRegistry, AppState} = launch(this.system, this.modules);
     AppState.currentState = appState;
+    jest.spyOn(AppRegistry, 'registerComponent');
 
     mockPermissions(this.system);
     const replaced = {
@@ -57,10 +70,10 @@ export class WholePhone {
       '@rnmapbox/maps': require('./mapbox'),
       '@sentry/react-native': {captureException: this.onCrash, setTag() {}},
       'react-native-device-info': require('react-native-device-info/jest/react-native-device-info-mock'),
-      'react-native-localize': require('react-native-localize/mock'),
+      'react-native-localize': {...require('react-native-localize/mock')},
       'react-native-quick-crypto': require('node:crypto'),
       '../../platform/cloud/createCloud': {createCloud: () => cloud},
-      '../../src/App': {},
+      '../../src/App': {App: () => null},
     };
     for (const [name, exports] of Object.entries(replaced)) {
       jest.doMock(name, () => exports);
