@@ -7,7 +7,8 @@ export function checkAppSettings(file: string): void {
   if (!existsSync(file)) {
     return;
   }
-  const values = parseEnv(readFileSync(file, 'utf8'));
+  // Trimming also drops the byte order mark that some editors write.
+  const values = parseEnv(readFileSync(file, 'utf8').trimStart());
   const strays = Object.keys(values).filter(
     name => !SETTING_NAMES.includes(name),
   );

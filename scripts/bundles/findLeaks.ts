@@ -1,0 +1,18 @@
+import {TEST_LOGIN} from '../../dev/testLogin';
+import type {Bundle} from './buildBundle';
+
+/** All that a bundle may be made of. The bundler adds `__prelude__` and its like. */
+const SHIPPED =
+  /^((src|platform|protocol)\/|node_modules\/(?!@fobless\/)|(index\.js|app\.json|__\w+__|require-.*)$)/;
+const OWN_TEST = /^(?!node_modules\/).*\.test\.tsx?$/;
+
+/** Names whatever a bundle holds that must not ship. */
+export function findLeaks({code, map}: Bundle): string[] {
+  const strays = map.sources.filter(
+    source => !SHIPPED.test(source) || OWN_TEST.test(source),
+  );
+  const logins = Object.entries(TEST_LOGIN)
+    .filter(([, value]) => code.includes(value))
+    .map(([part]) => `the test login's ${part}`);
+  return [...strays, ...logins];
+}
