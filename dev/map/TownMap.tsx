@@ -3,6 +3,7 @@ import workerUrl from 'maplibre-gl/dist/maplibre-gl-worker.mjs?worker&url';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import type {MapViewProps} from '../../src/services/MapView';
+import {GRID_IMAGE, gridImage} from './grid';
 import {mapStyle} from './mapStyle';
 import {moveCamera} from './moveCamera';
 import {EXTENT_M, PARKING_PLACE} from './plan';
@@ -46,9 +47,16 @@ export function TownMap(props: MapViewProps & {tiles: boolean}) {
       zoom: 15,
       fadeDuration: 0,
     });
+    created.on('style.load', () => {
+      if (!created.hasImage(GRID_IMAGE)) {
+        created.addImage(GRID_IMAGE, gridImage());
+      }
+    });
     created.touchZoomRotate.disableRotation();
     created.keyboard.disableRotation();
     created.on('movestart', event => event.originalEvent && reportGesture());
+    // A single notch of the wheel starts a move that names no cause.
+    created.on('wheel', () => reportGesture());
     created.on('moveend', () => reportTiles(created));
     created.on('resize', () => reframe(created));
     reframe(created);

@@ -61,7 +61,7 @@ function layOut(
   spotAt: (offset: number, along: number) => Spot,
   random: () => number,
 ): Road[] {
-  return lines.flatMap(([offset, kind, name]) => {
+  return lines.flatMap<Road>(([offset, kind, name]) => {
     const stretch = (from: number, to: number) =>
       straight(spotAt(offset, from), spotAt(offset, to));
     if (kind === 'main') {

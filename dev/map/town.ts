@@ -70,6 +70,15 @@ export function drawTown(): FeatureCollection {
   return {
     type: 'FeatureCollection',
     features: [
+      area(
+        'land',
+        outline({
+          west: -EXTENT_M,
+          south: -EXTENT_M,
+          east: EXTENT_M,
+          north: EXTENT_M,
+        }),
+      ),
       ...drawFields(random).map(ring => area('field', ring)),
       area('wood', blob([-1250, 750], [460, 330], 0.14)),
       area('wood', blob([1150, 900], [380, 420], 0.16)),

@@ -3,10 +3,11 @@ import type {
   LayerSpecification,
   SymbolLayerSpecification,
 } from 'maplibre-gl';
+import {GRID_IMAGE} from './grid';
 import {ROAD_WIDTH_M, type RoadKind} from './roads';
 
 const LIGHT = {
-  ground: '#EEF1EC',
+  land: '#EEF1EC',
   field: '#E6ECDD',
   town: '#EEF0F4',
   park: '#D3E9CF',
@@ -24,7 +25,7 @@ const LIGHT = {
 };
 
 const DARK: typeof LIGHT = {
-  ground: '#0F1A26',
+  land: '#0F1A26',
   field: '#11202A',
   town: '#121C2E',
   park: '#13302F',
@@ -43,7 +44,15 @@ const DARK: typeof LIGHT = {
 
 export const TOWN_SOURCE = 'town';
 
-const AREAS = ['field', 'town', 'park', 'wood', 'water', 'building'] as const;
+const AREAS = [
+  'land',
+  'field',
+  'town',
+  'park',
+  'wood',
+  'water',
+  'building',
+] as const;
 const DRIVEN: RoadKind[] = ['lane', 'street', 'main', 'bypass'];
 const PIXELS_PER_METRE_AT_ZOOM_19 = 10;
 
@@ -87,13 +96,16 @@ export function townLayers(
   tiles: boolean,
 ): LayerSpecification[] {
   const colors = dark ? DARK : LIGHT;
-  const ground: LayerSpecification = {
-    id: 'ground',
-    type: 'background',
-    paint: {'background-color': colors.ground},
-  };
+  const ground: LayerSpecification[] = [
+    {
+      id: 'ground',
+      type: 'background',
+      paint: {'background-color': colors.town},
+    },
+    {id: 'grid', type: 'background', paint: {'background-pattern': GRID_IMAGE}},
+  ];
   if (!tiles) {
-    return [ground];
+    return ground;
   }
 
   // The style names no glyph server, so MapLibre draws text with a local font.
@@ -121,7 +133,7 @@ export function townLayers(
   });
 
   return [
-    ground,
+    ...ground,
     ...AREAS.map((area): LayerSpecification => ({
       id: area,
       type: 'fill',

@@ -19,7 +19,7 @@ export function useMapStage(frame: MapFrame, moveMs = 400) {
   // The map moves when the camera's identity changes: never while held, and once on release.
   const camera = useMemo(() => {
     const padding = {
-      top: top + space.sm + TARGET + MARGIN / 2,
+      top: top + space.sm + TARGET + MARGIN,
       right: MARGIN,
       bottom: sheetHeight + MARGIN,
       left: MARGIN,

@@ -29,9 +29,11 @@ function WayInWords({metres, bearing}: Way) {
           ? t('findCar.tooClose')
           : t(`findCar.direction.${compassPoint(bearing)}`, {degrees: bearing})}
       </Text>
-      <Text variant="caption" tone="neutral" center>
-        {t('findCar.northUp')}
-      </Text>
+      {bearing !== null && (
+        <Text variant="caption" tone="neutral" center>
+          {t('findCar.northUp')}
+        </Text>
+      )}
     </View>
   );
 }

@@ -18,7 +18,10 @@ export function Readout({
   const format = useFormat();
   const moment = usePlayhead(player, ({atMs}) => momentAt(timeline, atMs));
   const over = isOverLimit(moment);
+  const speed = format.speed(moment.speedKmh);
   const limit = format.speed(moment.limitKmh);
+  // Rounded, a speed that is over the limit can read the same as the limit.
+  const excess = speed === limit ? 'playback.justOver' : 'playback.overLimit';
   return (
     <View>
       <View style={styles.row}>
@@ -26,14 +29,14 @@ export function Readout({
           variant="display"
           tone={over ? 'danger' : undefined}
           style={styles.digits}>
-          {format.speed(moment.speedKmh)}
+          {speed}
         </Text>
         <View style={styles.aside}>
           <Text variant="strong" {...oneLine}>
             {format.exactTime(moment.t)}
           </Text>
           <Text variant="label" tone={over ? 'danger' : 'neutral'} {...oneLine}>
-            {t(over ? 'playback.overLimit' : 'playback.limit', {limit})}
+            {t(over ? excess : 'playback.limit', {limit})}
           </Text>
         </View>
       </View>
