@@ -41,7 +41,7 @@ export function createServices() {
     activity,
     background:
       Platform.OS === 'android'
-        ? createAndroidBackground(permissions)
+        ? createAndroidBackground(clock, permissions)
         : createIosBackground(),
     clock,
     crashes,

@@ -10,17 +10,18 @@ const notice = {title: 'Phone key is on', text: 'Your car opens for you.'};
 describe('on Android', () => {
   function start(bluetooth = 'granted') {
     const service = new BackgroundActionsDouble();
-    const phone = new PhoneDouble(new ManualClock());
+    const clock = new ManualClock();
+    const phone = new PhoneDouble(clock);
     const {AppRegistry} = launch('android', {
       RNBackgroundActions: service,
       FoblessPhone: phone,
     });
     const tasks = jest.spyOn(AppRegistry, 'registerHeadlessTask');
     const background: Background =
-      require('./createAndroidBackground').createAndroidBackground({
+      require('./createAndroidBackground').createAndroidBackground(clock, {
         check: async () => bluetooth,
       });
-    return {service, phone, tasks, background};
+    return {service, clock, phone, tasks, background};
   }
 
   it('starts one connectedDevice service, and rewords it when started again', async () => {
@@ -52,22 +53,33 @@ describe('on Android', () => {
 
   it('rejects a start that Android refuses, and can start later', async () => {
     const {service, background} = start();
-    service.refuses = true;
+    service.refuses = 'call';
     await expect(background.start(notice)).rejects.toThrow('not allowed');
-    service.refuses = false;
+    service.refuses = null;
+    await background.start(notice);
+    expect(service.running).not.toBeNull();
+  });
+
+  it('rejects when the service never comes up, and can start later', async () => {
+    const {service, clock, background} = start();
+    service.refuses = 'service';
+    const refused = background.start(notice);
+    await settle();
+    await settle();
+    clock.stepUntil(60_000);
+    await expect(refused).rejects.toThrow('did not start');
+    service.refuses = null;
     await background.start(notice);
     expect(service.running).not.toBeNull();
   });
 
   it('keeps the task of a boot running until the service has taken over', async () => {
-    const {tasks, background} = start();
-    const ended = jest.fn();
+    const {service, tasks, background} = start();
     const [, wake] = tasks.mock.calls.find(([name]) => name === 'Wake')!;
-    void wake()({}).then(ended);
+    const runningAtItsEnd = wake()({}).then(() => service.running);
     await settle();
-    expect(ended).not.toHaveBeenCalled();
     await background.start(notice);
-    expect(ended).toHaveBeenCalled();
+    expect(await runningAtItsEnd).not.toBeNull();
   });
 });
 

@@ -1,13 +1,46 @@
+import type {Clock, Stop} from '@fobless/protocol';
 import {Mutex} from 'async-mutex';
 import {AppRegistry} from 'react-native';
 import BackgroundTask from 'react-native-background-actions';
-import type {Background} from '../../../src/services/Background';
+import type {
+  Background,
+  BackgroundNotice,
+} from '../../../src/services/Background';
 import type {Permissions} from '../../../src/services/Permissions';
 import Phone from '../spec/NativeFoblessPhone';
 import {taskOptions, untilStopped} from './taskOptions';
 
+const START_LIMIT_MS = 15_000;
+
+/**
+ * The library answers before its service exists, so this waits for the task.
+ * Until then a stop crashes the app, and the end of any other task stops the service.
+ */
+async function startService(clock: Clock, notice: BackgroundNotice) {
+  let cancelLimit: Stop | undefined;
+  try {
+    await new Promise<void>((resolve, reject) => {
+      cancelLimit = clock.after(START_LIMIT_MS, () =>
+        reject(new Error('Android did not start the key service.')),
+      );
+      const task = () => {
+        resolve();
+        return untilStopped();
+      };
+      BackgroundTask.start(task, taskOptions(notice)).catch(reject);
+    });
+  } catch (error) {
+    // Or the library would go on calling itself running.
+    await BackgroundTask.stop();
+    throw error;
+  } finally {
+    cancelLimit?.();
+  }
+}
+
 /** Runs a `connectedDevice` foreground service. */
 export function createAndroidBackground(
+  clock: Clock,
   permissions: Pick<Permissions, 'check'>,
 ): Background {
   const turn = new Mutex();
@@ -31,7 +64,7 @@ export function createAndroidBackground(
               taskTitle: notice.title,
               taskDesc: notice.text,
             })
-          : BackgroundTask.start(untilStopped, taskOptions(notice)));
+          : startService(clock, notice));
         Phone.setStartsByItself(true);
         onStarted();
       }),
