@@ -24,6 +24,19 @@ it.each(['en', 'es'])('has every permission text in %s', language => {
   );
 });
 
+// The App Store refuses a build that holds such a call without its text, even one never made.
+it.each([
+  ['PHPhotoLibrary', 'react-native-share/ios/InstagramShare.m', 'PhotoLibrary'],
+  [
+    'requestAlwaysAuthorization',
+    '@react-native-community/geolocation/ios/RNCGeolocation.mm',
+    'LocationAlwaysAndWhenInUse',
+  ],
+])('explains the use of %s by a library', (call, file, permission) => {
+  expect(read(`node_modules/${file}`)).toContain(call);
+  expect(plist).toContain(`<key>NS${permission}UsageDescription</key>`);
+});
+
 it('opens the sign-in link on both systems', () => {
   const [scheme] = SIGN_IN_LINK.split(':');
   expect(plist).toContain(`<string>${scheme}</string>`);
