@@ -18,8 +18,16 @@ function check(text: string) {
 it('accepts the example once it has a server address', () => {
   expect(check(example)).toThrow(/^SERVER_URL must be the server's address/);
   expect(check(filledIn)).not.toThrow();
-  expect(check(`\ufeff${filledIn}`)).not.toThrow();
+  expect(check('SERVER_URL = "https://api.example.com"')).not.toThrow();
   expect(check(filledIn.replaceAll('\n', '\r\n'))).not.toThrow();
+});
+
+it.each([
+  ['a byte order mark', `\ufeff${filledIn}`, 1],
+  ['an indent', '\n  SERVER_URL=https://api.example.com', 2],
+  ['a comment after a value', 'SERVER_URL=https://api.example.com # live', 1],
+])('names the line with %s, which a phone build misreads', (_, text, line) => {
+  expect(check(text)).toThrow(`Line ${line} of`);
 });
 
 it('stops a server secret from being compiled in, without printing it', () => {
