@@ -3,6 +3,7 @@ import {
   hasThresholdGap,
   MIN_THRESHOLD_GAP_DB,
   type Thresholds,
+  type VehicleSettings,
 } from '../model/vehicle';
 import type {CheckedInputOf} from './endpoints';
 import {ApiError} from './errors';
@@ -44,3 +45,11 @@ export function requireThresholdGap(thresholds: Thresholds): void {
     });
   }
 }
+
+/** Whether the car would open sooner, lock later or be stolen unannounced. Saving that takes a key. */
+export const lowersGuard = (from: VehicleSettings, to: VehicleSettings) =>
+  to.proximityEnabled !== from.proximityEnabled ||
+  to.unlockRssi < from.unlockRssi ||
+  to.lockRssi < from.lockRssi ||
+  (from.alerts.tow && !to.alerts.tow) ||
+  (from.alerts.alarm && !to.alerts.alarm);
