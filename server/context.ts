@@ -1,5 +1,5 @@
 import type {Transporter} from 'nodemailer';
-import type {Pool} from 'pg';
+import type {Pool, PoolConfig} from 'pg';
 import type {Logger} from 'pino';
 import {createSecrets, type Secrets} from './crypto/secrets';
 import {connect, type Db} from './database/database';
@@ -19,10 +19,13 @@ export interface Context {
 }
 
 /** Refuses a database that does not answer, is not migrated, or was sealed under another key. */
-export async function openContext(settings: Settings): Promise<Context> {
+export async function openContext(
+  settings: Settings,
+  timeouts?: PoolConfig,
+): Promise<Context> {
   const log = createLog(settings);
   const secrets = createSecrets(settings.encryptionKey);
-  const {db, pool} = await connect(settings, log);
+  const {db, pool} = await connect(settings, log, timeouts);
   try {
     await checkDatabase(db, secrets);
     return {settings, db, pool, log, secrets, mailer: createMailer(settings)};

@@ -56,6 +56,10 @@ test.each([
       ),
     }),
   ],
+  [
+    'DATABASE_URL cannot be read',
+    () => ({DATABASE_URL: 'postgres://owner:se#cret@127.0.0.1/x'}),
+  ],
   ['HOST and PORT cannot be used', () => ({PORT: String(server.port)})],
 ])('refuses to start in one line: %s', async (line, changes) => {
   const {code, output} = await launch({...changes(), LOG_LEVEL: 'warn'}).ended;

@@ -4,6 +4,7 @@ import {purgeJob} from './accounts/purge';
 import {signInHandlers} from './accounts/signInHandlers';
 import {addSignInPage} from './accounts/signInPage';
 import {closeContext, openContext, type Context} from './context';
+import {SERVING_TIMEOUTS} from './database/pool';
 import {startFleet} from './fleet';
 import {createApp} from './http/app';
 import {addHealthRoutes} from './http/health';
@@ -24,24 +25,24 @@ export interface Server {
 }
 
 export async function startServer(settings: Settings): Promise<Server> {
-  const context = await openContext(settings);
-  /** The last part to start is the first to stop. */
-  const stops: (() => Promise<unknown>)[] = [() => closeContext(context)];
+  const context = await openContext(settings, SERVING_TIMEOUTS);
+  let stopServing = async () => {};
+  let stopWorker = async () => {};
   let stopping: Promise<void> | undefined;
+  // Side by side, so that a mail that hangs cannot use up the time for storing the last states.
   const stopAll = async () => {
-    for (const stopPart of stops) {
-      await stopPart();
-    }
+    await Promise.all([stopServing(), stopWorker()]);
+    await closeContext(context);
   };
   const stop = () => (stopping ??= stopAll());
 
   try {
     const app = await createApp(settings, context.log);
     const fleet = await startFleet(context, app);
-    stops.unshift(
-      () => fleet.stop(),
-      () => app.close(),
-    );
+    stopServing = async () => {
+      await fleet.stop();
+      await app.close();
+    };
     addHealthRoutes(app, context.pool, () => !stopping && fleet.isReady());
     addSignInPage(app);
     addRoutes(app, context.db, {
@@ -59,7 +60,7 @@ export async function startServer(settings: Settings): Promise<Server> {
         ? new OperatorError(`HOST and PORT cannot be used: ${error.message}`)
         : error;
     });
-    stops.unshift(startWorker(context, [...mailJobs, purgeJob, ...fleet.jobs]));
+    stopWorker = startWorker(context, [...mailJobs, purgeJob, ...fleet.jobs]);
     return {
       url,
       port: (app.server.address() as AddressInfo).port,

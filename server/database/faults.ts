@@ -6,7 +6,7 @@ const NETWORK_CODES =
   /^E(CONN\w+|PIPE|TIMEDOUT|HOSTUNREACH|NETUNREACH|NOTFOUND|NOENT|AI_AGAIN)$/;
 /** The driver's own errors have no code. */
 const DRIVER_MESSAGES =
-  /^(Connection terminated|timeout exceeded when trying to connect|Client .* is not queryable|Cannot use a pool after)/;
+  /^(Connection terminated|Query read timeout|timeout exceeded when trying to connect|Client .* is not queryable|Cannot use a pool after)/;
 
 /** The database is away, as against refusing one statement. */
 export function isOutage(error: unknown): boolean {

@@ -59,6 +59,22 @@ test('a job that a database outage cuts short is run again when it ends', async 
   expect(runsOf('finished')).toBeGreaterThan(0);
 });
 
+test('a worker whose first look at the queue fails recovers', async () => {
+  const {pool, db, log} = server.context;
+  const warned = jest.spyOn(log, 'warn');
+  const rename = (from: string, to: string) =>
+    pool.query(`alter table graphile_worker.${from} rename to ${to}`);
+  await enqueue(db, noting('late'), {});
+  await rename('_private_tasks', 'away');
+  const stop = startWorker(server.context, [noting('late')]);
+  await until(() => /_private_tasks/.test(warned.mock.calls.join()));
+  await rename('away', '_private_tasks');
+
+  await until(() => runsOf('late'));
+  await stop();
+  expect(runs).toEqual(['late']);
+});
+
 test('a scheduled job runs once each time, with two workers', async () => {
   const lastMoment = Date.parse('2026-01-01T00:00:59.950Z');
   jest.useFakeTimers({

@@ -7,19 +7,27 @@ import {
   type WorkerEvents,
 } from 'graphile-worker';
 import type {Context} from '../context';
-import {createPool} from '../database/database';
+import {createPool, SERVING_TIMEOUTS} from '../database/pool';
 import type {Job} from './job';
 import {queueLogger} from './queueLogger';
 
 const CONCURRENT_JOBS = 4;
 const RESTART_DELAY_MS = 2000;
+const FIRST_FETCH_WITHIN_MS = 5000;
 
 const optionsFor = (context: Context, jobs: Job[]): RunnerOptions => ({
   logger: queueLogger(context.log),
   concurrency: CONCURRENT_JOBS,
   noHandleSignals: true,
-  // Unbatched, a result that cannot be written would end the process.
-  preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+  // Unbatched, a result that cannot be written would end the process, and a
+  // fetch that fails during a stop would print a trace outside the log.
+  preset: {
+    worker: {
+      localQueue: {size: 1},
+      completeJobBatchDelay: 0,
+      failJobBatchDelay: 0,
+    },
+  },
   taskList: Object.fromEntries(
     jobs.map(job => [
       job.name,
@@ -42,7 +50,12 @@ export function startWorker(
 ): () => Promise<void> {
   const {settings, log} = context;
   // Its own connections, because the queue holds one for good to listen on.
-  const pgPool = createPool(settings.databaseUrl, CONCURRENT_JOBS, log);
+  const pgPool = createPool(
+    settings.databaseUrl,
+    CONCURRENT_JOBS,
+    log,
+    SERVING_TIMEOUTS,
+  );
   const stopping = new AbortController();
   const {signal} = stopping;
   let workerId: string | undefined;
@@ -55,20 +68,24 @@ export function startWorker(
     }
     const events: WorkerEvents = new EventEmitter();
     events.on('pool:create', ({workerPool}) => (workerId = workerPool.id));
+    let hasFetched = false;
+    events.once('localQueue:getJobs:complete', () => (hasFetched = true));
     const runner = await run({...optionsFor(context, jobs), pgPool, events});
     // It rejects only when the runner is stopping already.
     const stop = () => runner.stop().catch(() => {});
     if (signal.aborted) {
       await stop();
     }
-    events.once('worker:getJob:error', stop);
+    // A runner whose first fetch fails repeats that failure for ever.
+    const check = setTimeout(() => hasFetched || stop(), FIRST_FETCH_WITHIN_MS);
     signal.addEventListener('abort', stop);
-    await runner.promise.finally(() =>
-      signal.removeEventListener('abort', stop),
-    );
+    await runner.promise.finally(() => {
+      clearTimeout(check);
+      signal.removeEventListener('abort', stop);
+    });
   }
 
-  // A runner may not recover from a database outage, so a new one takes over its jobs.
+  // A runner ends when it cannot write a result, and a new one takes over its jobs.
   async function keepRunning() {
     while (!signal.aborted) {
       await runUntilItEnds().catch(err => log.warn({err}, 'job queue stopped'));
