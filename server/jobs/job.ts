@@ -9,6 +9,8 @@ export interface Job<Payload = unknown> {
   payload: z.ZodType<Payload>;
   /** In UTC. Each due time runs once, however many processes there are. */
   cron?: string;
+  /** Of the jobs that are due, the lowest runs first. It is 0 unless set. */
+  priority?: number;
   run(payload: Payload, context: Context): Promise<void>;
 }
 
@@ -19,13 +21,13 @@ export async function enqueue<Payload>(
   db: Db,
   job: Job<Payload>,
   payload: Payload,
-  {key, runAt}: {key?: string; runAt?: Date} = {},
+  {key}: {key?: string} = {},
 ): Promise<void> {
   await sql`
     select from graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)}::json,
-      run_at => ${runAt ?? null},
+      priority => ${job.priority ?? 0},
       job_key => ${key ?? null}
     )`.execute(db);
 }

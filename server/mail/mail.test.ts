@@ -1,6 +1,7 @@
 import {once} from 'node:events';
 import type {AddressInfo} from 'node:net';
 import type {Preferences} from '@fobless/protocol';
+import {sql} from 'kysely';
 import {SMTPServer} from 'smtp-server';
 import {outcomeOf} from '../../test/support/outcomes';
 import {receiveSignInMail, signInMailsTo} from '../../test/support/signInMails';
@@ -14,6 +15,7 @@ import {
 } from '../../test/support/testClient';
 import {startTestServer, type TestServer} from '../../test/support/testServer';
 import {until} from '../../test/support/until';
+import {inTransaction} from '../database/transaction';
 import {enqueue} from '../jobs/job';
 import {alertMailJob} from './alertMail';
 import {createMailer, sendLetter} from './mailer';
@@ -140,17 +142,13 @@ test('after a long SMTP outage, a mail goes out at the next minute with a fresh 
 
 test('a mail whose process was killed is taken over within minutes', async () => {
   const email = newEmail();
-  const runAt = new Date(Date.now() + 3_600_000);
-  await enqueue(
-    server.context.db,
-    signInMailJob,
-    {email, language: 'en'},
-    {key: 'orphan', runAt},
-  );
-  await query(`
-    update graphile_worker._private_jobs
-    set attempts = 1, run_at = now(), locked_by = 'killed', locked_at = now() - interval '4 minutes'
-    where key = 'orphan'`);
+  await inTransaction(server.context, async ({db}) => {
+    await enqueue(db, signInMailJob, {email, language: 'en'}, {key: 'orphan'});
+    await sql`
+      update graphile_worker._private_jobs
+      set attempts = 1, locked_by = 'killed', locked_at = now() - interval '4 minutes'
+      where key = 'orphan'`.execute(db);
+  });
 
   await hurryMailJob.run({}, server.context);
   expect(await mailTo(email, /./)).toMatchObject({
@@ -185,4 +183,31 @@ test.each([
   await new Promise<void>(closed => relay.close(closed));
   expect(outcome).toContain(fate);
   expect(outcome).not.toContain('owner@example.com');
+});
+
+test('an alert goes out ahead of the sign-in mails that wait', async () => {
+  const {api, user} = await signIn(server);
+  const {vehicleId} = await pair(server, api);
+  const email = newEmail();
+  await inTransaction(server.context, async ({db}) => {
+    for (let count = 0; count < 30; count++) {
+      await enqueue(db, signInMailJob, {email, language: 'en'});
+    }
+    await sql`
+      update graphile_worker._private_jobs set run_at = now() - interval '1 second'
+      where run_at = now()`.execute(db);
+    await enqueue(db, alertMailJob, {
+      vehicleId,
+      type: 'tow',
+      at: Date.now(),
+      lat: 48,
+      lon: 11,
+      value: 61,
+    });
+  });
+
+  const alert = await mailTo(user.email, /^Tow/);
+  const waiting = await until(() => server.inbox.mailsTo(email)[20]);
+  const {mails} = server.inbox;
+  expect(mails.indexOf(alert)).toBeLessThan(mails.indexOf(waiting));
 });

@@ -10,6 +10,8 @@ import {TEXTS} from './texts';
 export const signInMailJob = defineJob({
   name: 'sign-in-mail',
   payload: z.object({email: z.string(), language: languageSchema}),
+  // Anyone can ask for these, so a crowd of them must not hold up an alert.
+  priority: 1,
   async run({email, language}, context) {
     const {token, code, withdraw} = await issueSignInSecrets(context, email);
     const texts = TEXTS[language].signIn;
