@@ -9,6 +9,7 @@ import type {Tx} from '../database/transaction';
 import {enqueue} from '../jobs/job';
 import {newKeyMailJob} from '../mail/newKeyMail';
 import {announce} from '../vehicles/announce';
+import {liveKeys} from './liveKeys';
 
 /** Gives the id of a key that replaces any the phone held. The caller reseals the unit. */
 export async function issueKey(
@@ -21,12 +22,7 @@ export async function issueKey(
     .where('vehicleId', '=', vehicle.id)
     .where('phoneId', '=', phone.id)
     .execute();
-  const others = await db
-    .selectFrom('vehicleKeys')
-    .select('keyId')
-    .where('vehicleId', '=', vehicle.id)
-    .where('revokedInVersion', 'is', null)
-    .execute();
+  const others = await liveKeys(db, vehicle.id);
   if (others.length >= MAX_KEYS_PER_VEHICLE) {
     throw new ApiError('too_many_keys');
   }

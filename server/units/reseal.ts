@@ -9,6 +9,7 @@ import {publish} from '../bus/publish';
 import {nodeCrypto} from '../crypto/nodeCrypto';
 import type {Db} from '../database/database';
 import type {Tx} from '../database/transaction';
+import {liveKeys} from '../keys/liveKeys';
 import type {LockedUnit} from './lockUnit';
 
 async function dueConfig(
@@ -25,14 +26,7 @@ async function dueConfig(
   if (!vehicle) {
     return unownedConfig(version);
   }
-  const keys = await db
-    .selectFrom('vehicleKeys')
-    .select('keyId')
-    .where('vehicleId', '=', vehicle.ownershipId)
-    .where('revokedInVersion', 'is', null)
-    .orderBy('pairedAt')
-    .orderBy('keyId')
-    .execute();
+  const keys = await liveKeys(db, vehicle.ownershipId);
   return {
     ...vehicle,
     version,

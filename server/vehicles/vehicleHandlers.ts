@@ -19,17 +19,17 @@ export const vehicleHandlers = (
       return {vehicles, statuses: await statusesOf(vehicles.map(({id}) => id))};
     },
 
-    saveSettings: ({vehicleId: _, ...settings}, {vehicle}) =>
-      changeVehicle(context, vehicle, {...settings, setupDone: true}),
+    saveSettings: ({vehicleId: _, ...settings}, call) =>
+      changeVehicle(context, call, {...settings, setupDone: true}),
 
-    async startServiceMode({minutes, proof}, {vehicle}) {
-      await requireProof(context, vehicle.id, `service/${minutes}`, proof);
+    async startServiceMode({minutes, proof}, call) {
+      await requireProof(context, call.vehicle.id, `service/${minutes}`, proof);
       const serviceUntil = new Date(Date.now() + minutes * 60_000);
-      return changeVehicle(context, vehicle, {serviceUntil});
+      return changeVehicle(context, call, {serviceUntil});
     },
 
-    endServiceMode: (_input, {vehicle}) =>
-      changeVehicle(context, vehicle, {serviceUntil: null}),
+    endServiceMode: (_input, call) =>
+      changeVehicle(context, call, {serviceUntil: null}),
 
     unpair: ({proof}, {vehicle}) =>
       inTransaction(context, async tx => {

@@ -48,6 +48,30 @@ contract("a vehicle's settings", world => {
     });
   });
 
+  test("a phone without a key cannot lower the car's guard", async () => {
+    const owner = await world.pair();
+    const {vehicle, vehicleId} = owner;
+    const {api} = await world.signIn(owner.user.email);
+    await world.pair({...owner, api});
+    const lowering = [
+      {proximityEnabled: true},
+      {unlockRssi: -70},
+      {lockRssi: -100},
+      {alerts: {...vehicle.alerts, tow: false}},
+      {alerts: {...vehicle.alerts, alarm: false}},
+    ];
+    for (const settings of lowering) {
+      const changes = {vehicleId, ...settings};
+      expect(await refusalOf(api.saveSettings(changes))).toBe('key_required');
+      expect(await owner.api.saveSettings(changes)).toMatchObject(settings);
+    }
+
+    const raising = {nickname: 'Van', unlockRssi: -60, alerts: vehicle.alerts};
+    expect(await api.saveSettings({vehicleId, ...raising})).toMatchObject(
+      raising,
+    );
+  });
+
   test('service mode starts with a key, and ends without one', async () => {
     const {api, user, vehicle, vehicleId, proof} = await world.pair();
     const start = (minutes: number) =>

@@ -1,5 +1,5 @@
-import {requireThresholdGap} from '@fobless/protocol';
-import type {Backend, Handlers} from '../backend';
+import {lowersGuard, requireThresholdGap} from '@fobless/protocol';
+import {refuse, type Backend, type Handlers} from '../backend';
 import {asStatus, asVehicle, unitOf, vehiclesOf} from '../lookups';
 import {requireProof} from '../proofs';
 import type {VehicleRow} from '../tables';
@@ -28,8 +28,15 @@ export const vehicleHandlers = {
 
   readStatus: (backend, _input, {vehicle}) => asStatus(backend, vehicle),
 
-  saveSettings(backend, {vehicleId: _, ...settings}, {vehicle}) {
-    requireThresholdGap({...vehicle.facts, ...settings});
+  saveSettings(backend, {vehicleId: _, ...settings}, {vehicle, phone}) {
+    const changed = {...vehicle.facts, ...settings};
+    requireThresholdGap(changed);
+    const holdsKey = vehicle.keys.some(
+      key => key.phoneId === phone.id && key.revokedInVersion === null,
+    );
+    if (!holdsKey && lowersGuard(vehicle.facts, changed)) {
+      refuse('key_required');
+    }
     return change(backend, vehicle, {...settings, setupDone: true});
   },
 
