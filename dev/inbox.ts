@@ -3,7 +3,7 @@ import type {AddressInfo} from 'node:net';
 import {simpleParser} from 'mailparser';
 import {SMTPServer} from 'smtp-server';
 
-export interface ReceivedMail {
+interface ReceivedMail {
   /** The envelope's recipient. A mail to several is kept once for each. */
   to: string;
   subject: string;

@@ -18,8 +18,8 @@ export interface ServerControls {
   url(): Promise<string>;
   mintUnit(): Promise<UnitLabel>;
   knowsUnit(unit: UnitLabel): Promise<boolean>;
-  /** Takes the unit off its account, and makes the test login work again. */
-  startOver(serial: string): Promise<void>;
+  /** Takes the units off their accounts, and makes the test login work again. */
+  startOver(serials: string[]): Promise<void>;
   expireSession(token: string): Promise<void>;
   mails(): Promise<SentMail[]>;
 }

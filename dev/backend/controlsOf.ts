@@ -31,8 +31,10 @@ export const controlsOf = (
     return unit !== undefined && toBase64(unit.secret) === secret;
   },
 
-  async startOver(serial) {
-    await freeUnit(context, serial);
+  async startOver(serials) {
+    for (const serial of serials) {
+      await freeUnit(context, serial);
+    }
     await createAccount(context, TEST_LOGIN);
   },
 

@@ -3,7 +3,7 @@ import type {Motion} from '../../src/services/Motion';
 import {Observable} from '../standins/Observable';
 import type {FakePermissions} from './FakePermissions';
 
-export type Handling = 'carried' | 'still' | 'no_sensor';
+type Handling = 'carried' | 'still' | 'no_sensor';
 
 export class FakeMotion implements Motion {
   readonly handling = new Observable<Handling>('carried');

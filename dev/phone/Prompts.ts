@@ -1,6 +1,6 @@
 import {Observable} from '../standins/Observable';
 
-export interface Prompt<Question> {
+interface Prompt<Question> {
   question: Question;
   answer(yes: boolean): void;
 }

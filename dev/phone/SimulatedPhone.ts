@@ -18,7 +18,7 @@ import {FakeSessionVault} from './FakeSessionVault';
 import {Log} from './Log';
 import {folder, stored} from './stored';
 
-export interface PhoneParts extends Pick<Device, 'name' | 'platform'> {
+interface PhoneParts extends Pick<Device, 'name' | 'platform'> {
   clock: Clock;
   disk: Disk;
   radio: Radio;

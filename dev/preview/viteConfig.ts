@@ -73,6 +73,8 @@ export function viteConfig(mode: 'development' | 'production'): InlineConfig {
     },
     worker: {format: 'es'},
     build: {
+      // An older target rewrites light-dark() in a way that misses the panel's switch.
+      target: 'esnext',
       chunkSizeWarningLimit: Infinity,
       reportCompressedSize: false,
       rolldownOptions: {

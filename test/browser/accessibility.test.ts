@@ -1,5 +1,6 @@
 import type {Locator} from 'playwright-core';
-import {audit} from './support/audit';
+import {until} from '../support/until';
+import {audit, isDark} from './support/audit';
 import {allowEverything, bluetoothIs, setUp, signIn} from './support/journeys';
 import type {Preview} from './support/Preview';
 import {previewOnServer} from './support/previewOnServer';
@@ -89,14 +90,15 @@ test('axe-core finds nothing serious on any screen or on the panel, light or dar
   const preview = await open();
   await preview.page.emulateMedia({reducedMotion: 'reduce', colorScheme: null});
   const found: string[] = [];
+  const themes = ['Dark', 'Light'];
 
   async function inBothThemes(name: string, body: Locator) {
-    for (const theme of ['Dark', 'Light']) {
+    // Each screen starts in the theme that the last one ended in.
+    for (const theme of themes.reverse()) {
       await preview.panel.choose('Appearance', theme);
-      // What is still fading in has too little contrast, so a finding has to last.
-      const first = await audit(body);
-      const lasting = first.length > 0 ? await audit(body) : [];
-      found.push(...lasting.map(finding => `${name}, ${theme}: ${finding}`));
+      await until(async () => (await isDark(body)) === (theme === 'Dark'));
+      const findings = await audit(body);
+      found.push(...findings.map(finding => `${name}, ${theme}: ${finding}`));
     }
   }
   const check: Check = async text => {

@@ -7,6 +7,8 @@ import {launchChromium} from './support/chromium';
 import {becomeOwner} from './support/journeys';
 import {Preview} from './support/Preview';
 
+const START_LIMIT_MS = 150_000;
+
 const cleanUps: (() => unknown)[] = [];
 afterEach(async () => {
   for (const cleanUp of cleanUps.splice(0).reverse()) {
@@ -86,7 +88,7 @@ test('a second run carries on with the same database, and starts afresh with ano
   const url = `http://localhost:${ports.PREVIEW_PORT}`;
   async function start(databaseUrl: string) {
     const run = runDev({...ports, DATABASE_URL: databaseUrl});
-    await until(() => run.output, 120_000);
+    await until(() => run.output, START_LIMIT_MS);
     expect(run.output).toContain(url);
     return run;
   }
@@ -95,7 +97,15 @@ test('a second run carries on with the same database, and starts afresh with ano
 
   const databaseUrl = await newDatabaseUrl();
   const first = await start(databaseUrl);
-  const preview = await Preview.open(browser, url);
+  const preview = await Preview.open(browser, 'about:blank');
+  // Cut off from Vite's socket, the page does not reload if a file is saved meanwhile.
+  await preview.page.routeWebSocket(
+    ({port}) => port === ports.PREVIEW_PORT,
+    () => {},
+  );
+  // The first load waits for Vite to bundle the libraries.
+  preview.page.setDefaultTimeout(START_LIMIT_MS);
+  await preview.page.goto(url);
   await becomeOwner(preview);
   await preview.page.goto('about:blank');
   expect(await first.interrupt()).toBe(0);

@@ -43,6 +43,7 @@ test('the key works in the background only with that permission, and Home says s
   const {panel} = preview;
   async function setBackground(status: string, homeSays: string) {
     await panel.choose('Background', status);
+    await panel.set('App on screen', true);
     await preview.sees(homeSays);
     await panel.set('App on screen', false);
   }

@@ -1,4 +1,10 @@
-import {bluetoothIs, standAt, walkUpAndOpen} from './support/journeys';
+import {
+  bluetoothIs,
+  pair,
+  setUp,
+  standAt,
+  walkUpAndOpen,
+} from './support/journeys';
 import {previewOnServer} from './support/previewOnServer';
 
 const {openAsOwner} = previewOnServer();
@@ -52,4 +58,23 @@ test('a phone lying still opens nothing until it is picked up', async () => {
 
   await preview.panel.choose('Movement', 'Carried');
   await preview.panel.carIs('Unlocked');
+});
+
+test('passive entry also covers a car that is not on screen', async () => {
+  const preview = await openAsOwner();
+  const {panel} = preview;
+  await panel.choose('Car', 'Car 2');
+  await panel.walkTo(8);
+  await preview.tap('Vehicles');
+  await preview.tap('Add a car');
+  await pair(preview);
+  await setUp(preview, {nickname: 'Van'});
+  await preview.get('heading', 'Van').waitFor();
+
+  await panel.choose('Car', 'Car 1');
+  await panel.walkTo(1);
+  await panel.carIs('Unlocked');
+
+  await panel.choose('Car', 'Car 2');
+  expect(await panel.carState()).toContain('Locked');
 });

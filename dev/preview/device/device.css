@@ -66,7 +66,7 @@
 
 /* Drawn as the opposite of whatever lies beneath, so they suit any screen. */
 .screen > :is(.status-bar, .home-bar) {
-  color: white;
+  color: #ebf3ff;
   mix-blend-mode: difference;
   pointer-events: none;
 }

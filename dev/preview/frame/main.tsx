@@ -19,12 +19,14 @@ if (!handset) {
 
 const {phone} = handset;
 const cloud = behindInternet(cloudFor(backend), phone.internet);
-handset.alerts = new ScriptedAlerts(cloud.alerts, phone.parts.clock);
+const alerts = new ScriptedAlerts(cloud.alerts, phone.parts.clock);
 const services = launchServices(
   phone,
-  {...cloud, alerts: handset.alerts},
+  {...cloud, alerts},
   display.mapToken.get() ? createMapView(display.mapTiles) : null,
 );
+const runtime = startApp(services);
+handset.app = {runtime, alerts};
 
 const {style} = document.documentElement;
 const stops = [
@@ -40,7 +42,7 @@ const stops = [
 const screen = document.body.appendChild(document.createElement('main'));
 screen.className = 'app';
 const root = createRoot(screen);
-root.render(<App runtime={startApp(services)} />);
+root.render(<App runtime={runtime} />);
 
 // The world outlives this frame, and would keep its listeners.
 addEventListener('pagehide', () => {

@@ -3,7 +3,7 @@ import {Card} from '../parts/Card';
 import {ChoiceRow} from '../parts/Choice';
 import {Row} from '../parts/Row';
 import {usePolled, useValue} from '../parts/useValue';
-import type {InHand} from '../world/World';
+import type {Scene} from '../world/World';
 
 const SCRIPTED = [
   {type: 'tow', label: 'Tow', icon: 'tow-truck'},
@@ -13,11 +13,11 @@ const SCRIPTED = [
 
 const SAMPLE_HISTORY = {trips: 40, alerts: 60};
 
-export function BackendCard({world: {backend, car}, handset}: InHand) {
-  const {cloud, unit} = backend;
+export function BackendCard({world: {backend}, car, handset}: Scene) {
+  const {cloud} = backend;
   const memory = typeof cloud === 'string' ? null : cloud;
   const token = useValue(handset.phone.sessionVault.token);
-  const vehicleId = usePolled(() => handset.phone.vehicleIds()[0] ?? null);
+  const vehicleId = usePolled(() => handset.vehicleIdOf(car.serial));
 
   return (
     <Card title="The backend" icon="cloud-outline">
@@ -30,7 +30,11 @@ export function BackendCard({world: {backend, car}, handset}: InHand) {
               disabled={!vehicleId}
               onPress={() =>
                 vehicleId &&
-                handset.alerts?.emit(type, vehicleId, car.motion.place.get())
+                handset.app?.alerts.emit(
+                  type,
+                  vehicleId,
+                  car.motion.place.get(),
+                )
               }
             />
           ))}
@@ -59,7 +63,7 @@ export function BackendCard({world: {backend, car}, handset}: InHand) {
             label="Add sample history"
             icon="history"
             disabled={!vehicleId}
-            onPress={() => memory.seedHistory(unit.serial, SAMPLE_HISTORY)}
+            onPress={() => memory.seedHistory(car.serial, SAMPLE_HISTORY)}
           />
         )}
       </div>

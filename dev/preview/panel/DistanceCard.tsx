@@ -1,37 +1,48 @@
-import type {SimulatedCar} from '../../car/SimulatedCar';
 import {readRssi} from '../../replay/readRssi';
 import {Button} from '../parts/Button';
 import {Card} from '../parts/Card';
 import {Chip} from '../parts/Chip';
+import {Choice} from '../parts/Choice';
 import {FileButton} from '../parts/FileButton';
 import {Icon} from '../parts/Icon';
 import {Slider} from '../parts/Slider';
-import {useValue} from '../parts/useValue';
-import type {Handset} from '../world/Handset';
+import {usePolled, useValue} from '../parts/useValue';
+import type {Scene} from '../world/World';
 import {CarState} from './CarState';
 import {DISTANCES_M, RULER} from './distances';
 
 const LAST_STOP = DISTANCES_M.length - 1;
 
-interface Props {
-  car: SimulatedCar;
-  handset: Handset;
-}
-
-export function DistanceCard({car, handset: {radio, distance}}: Props) {
+export function DistanceCard({world, car, handset: {radio}}: Scene) {
+  const distance = radio.distanceTo(car.serial);
   const body = useValue(car.body.state);
   const metres = useValue(distance);
   const playing = useValue(radio.playing);
-  const rssi = useValue(radio.lastRssi);
+  const rssi = usePolled(() => radio.signalFrom(car.serial));
   const signal =
     rssi === null ? (
-      <Chip icon="bluetooth-off" label="No Bluetooth link" />
+      <Chip icon="bluetooth-off" label="No signal" />
     ) : (
       <Chip icon="bluetooth-connect" tone="accent" label={`−${-rssi} dBm`} />
     );
+  const carChoice = (
+    <Choice
+      label="Car"
+      value={world.inView}
+      options={world.cars.map(each => [each, each.name])}
+    />
+  );
 
   return (
-    <Card title="Distance from the car" icon="walk" aside={signal}>
+    <Card
+      title="Distance from the car"
+      icon="walk"
+      aside={
+        <>
+          {signal}
+          {carChoice}
+        </>
+      }>
       <div className="walk">
         <span className={`disc ${body.locked ? 'primary' : 'good'}`}>
           <Icon name="car-hatchback" />

@@ -3,7 +3,7 @@ import {useState, type ReactNode} from 'react';
 import {TEST_LOGIN} from '../../testLogin';
 import {Icon} from '../parts/Icon';
 import {usePolled, useValue} from '../parts/useValue';
-import type {InHand} from '../world/World';
+import type {Scene} from '../world/World';
 
 interface StepProps {
   number: number;
@@ -42,8 +42,7 @@ function Fact({name, value}: {name: string; value: string}) {
   );
 }
 
-export function FirstSteps({world, handset: {phone}}: InHand) {
-  const {serial, code} = world.backend.unit;
+export function FirstSteps({car: {serial, code}, handset: {phone}}: Scene) {
   const signedIn = useValue(phone.sessionVault.token) !== null;
   const paired = usePolled(() => phone.vehicleIds().length > 0);
   return (

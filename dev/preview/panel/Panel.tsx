@@ -14,27 +14,28 @@ import {SentCard} from './SentCard';
 import {UnitCard} from './UnitCard';
 
 export function Panel({world}: {world: World}) {
-  const {car, display} = world;
+  const car = useValue(world.inView);
   const handset = useValue(world.inHand);
+  const scene = {world, car, handset};
   return (
     <section className="panel" aria-label="Panel">
       <Masthead world={world} />
-      <FirstSteps world={world} handset={handset} />
-      <DistanceCard car={car} handset={handset} />
+      <FirstSteps {...scene} />
+      <DistanceCard {...scene} />
       <div className="columns">
         <div>
-          <SentCard world={world} handset={handset} />
+          <SentCard {...scene} />
           <PhoneCard handset={handset} />
           <Card title="Permissions" icon="shield-account-outline">
             <PermissionRows phone={handset.phone} />
           </Card>
-          <DisplayCard display={display} />
+          <DisplayCard display={world.display} />
         </div>
         <div>
           <CarCard car={car} />
           <DrivingCard car={car} />
           <UnitCard car={car} />
-          <BackendCard world={world} handset={handset} />
+          <BackendCard {...scene} />
         </div>
       </div>
     </section>

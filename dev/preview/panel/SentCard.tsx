@@ -6,7 +6,7 @@ import {Card} from '../parts/Card';
 import {Icon, type IconName} from '../parts/Icon';
 import {useValue} from '../parts/useValue';
 import type {Handset} from '../world/Handset';
-import type {InHand} from '../world/World';
+import type {Scene} from '../world/World';
 
 interface Sent {
   at: number;
@@ -41,7 +41,7 @@ function download({name, mimeType, text}: TextFile) {
   URL.revokeObjectURL(href);
 }
 
-function useSent({world, handset}: InHand): Sent[] {
+function useSent({world, car, handset}: Scene): Sent[] {
   const {phone} = handset;
   return [
     ...useValue(world.backend.mails).map<Sent>(({to, subject, text, at}) => ({
@@ -52,7 +52,7 @@ function useSent({world, handset}: InHand): Sent[] {
       text,
       actions: <SignInActions text={text} handset={handset} />,
     })),
-    ...useValue(world.car.sms).map<Sent>(({to, text, at}) => ({
+    ...useValue(car.sms).map<Sent>(({to, text, at}) => ({
       at,
       icon: 'message-text-outline',
       kind: `SMS to ${to}`,
@@ -107,7 +107,7 @@ const Entry = ({at, icon, kind, title, text, actions}: Sent) => (
   </li>
 );
 
-export function SentCard(props: InHand) {
+export function SentCard(props: Scene) {
   const sent = useSent(props);
   return (
     <Card title="What went out" icon="send-outline">

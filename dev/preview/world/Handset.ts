@@ -1,24 +1,23 @@
+import type {Runtime} from '../../../src/store/startApp';
 import type {ScriptedAlerts} from '../../api/ScriptedAlerts';
 import type {SimulatedPhone} from '../../phone/SimulatedPhone';
 import {stored} from '../../phone/stored';
-import type {FakeRadio} from '../../standins/FakeRadio';
 import {Observable} from '../../standins/Observable';
+import type {MeteredRadio} from './MeteredRadio';
 
 /** One of the preview's phones, and whether the app runs on it. */
 export class Handset {
   /** Each launch has a number of its own. Null while the app is not running. */
   readonly run = new Observable<number | null>(null);
   /** Set by the running app's frame. */
-  alerts: ScriptedAlerts | null = null;
+  app: {runtime: Runtime; alerts: ScriptedAlerts} | null = null;
   private launches = 0;
   private readonly used: Observable<boolean>;
 
   constructor(
     readonly name: string,
     readonly phone: SimulatedPhone,
-    readonly radio: FakeRadio,
-    /** From the car, in metres. */
-    readonly distance: Observable<number>,
+    readonly radio: MeteredRadio,
   ) {
     this.used = stored(phone.parts.disk, 'used', false);
     if (this.used.get()) {
@@ -44,10 +43,16 @@ export class Handset {
     this.phone.links.open(url);
   }
 
+  /** The vehicle that the running app knows this unit by, if any. */
+  vehicleIdOf(serial: string): string | null {
+    const vehicles = this.app?.runtime.store.getState().vehicles.all;
+    return vehicles?.find(({unitSerial}) => unitSerial === serial)?.id ?? null;
+  }
+
   kill = (): void => {
     this.phone.kill();
     this.phone.foreground.set(false);
-    this.alerts = null;
+    this.app = null;
     this.run.set(null);
   };
 

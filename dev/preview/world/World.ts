@@ -1,30 +1,32 @@
-import {fromBase64} from '@fobless/protocol';
-import {SimulatedCar} from '../../car/SimulatedCar';
-import {PARKING_PLACE} from '../../map/plan';
 import {erase, folder, stored} from '../../phone/stored';
+import type {Disk} from '../../standins/Disk';
 import {Observable} from '../../standins/Observable';
-import {realClock} from '../../standins/realClock';
 import type {Backend} from './Backend';
 import {browserDisk} from './browserDisk';
 import {control} from './control';
 import {createHandset} from './createHandset';
 import {openDisplay, type Display} from './Display';
+import {openCars, type FittedCar} from './FittedCar';
 import type {Handset} from './Handset';
 import {memoryBackend} from './memoryBackend';
 import {serverBackend} from './serverBackend';
 
-/** Everything around the app: a backend, a car and two phones. */
+/** Everything around the app: a backend, two cars and two phones. */
 export interface World {
   backend: Backend;
-  car: SimulatedCar;
   display: Display;
+  cars: FittedCar[];
+  /** The car that the panel works. */
+  inView: Observable<FittedCar>;
   handsets: Handset[];
   inHand: Observable<Handset>;
   startOver(): Promise<void>;
 }
 
-export interface InHand {
+/** The world, with the car in view and the phone in hand. */
+export interface Scene {
   world: World;
+  car: FittedCar;
   handset: Handset;
 }
 
@@ -33,6 +35,18 @@ declare global {
     /** Where each phone's frame finds the world. */
     world: World;
   }
+}
+
+function oneOf<T extends {name: string}>(
+  pair: [T, T],
+  disk: Disk,
+  key: string,
+) {
+  const chosen = new Observable(
+    pair.find(({name}) => name === disk.get(key)) ?? pair[0],
+  );
+  chosen.subscribe(({name}) => disk.set(key, name));
+  return chosen;
 }
 
 export async function openWorld(): Promise<World> {
@@ -46,35 +60,26 @@ export async function openWorld(): Promise<World> {
   }
 
   const backend = serverUrl
-    ? await serverBackend(serverUrl, disk)
-    : memoryBackend(disk);
-  const car = new SimulatedCar({
-    serial: backend.unit.serial,
-    secret: fromBase64(backend.unit.secret),
-    clock: realClock,
-    uplink: backend.uplink,
-    disk: folder(disk, 'car'),
-    home: PARKING_PLACE,
-  });
+    ? serverBackend(serverUrl)
+    : memoryBackend(folder(disk, 'api'));
+  const cars = await openCars(backend, disk);
   const display = openDisplay(folder(disk, 'display'));
-  const first = createHandset('Phone 1', 'ios', {car, disk, display});
-  const second = createHandset('Phone 2', 'android', {car, disk, display});
-
-  const held = stored(disk, 'inHand', first.name);
-  const inHand = new Observable(held.get() === first.name ? first : second);
-  inHand.follow(handset => {
-    held.set(handset.name);
-    handset.pickUp();
-  });
+  const handsets: [Handset, Handset] = [
+    createHandset('Phone 1', 'ios', {cars, disk, display}),
+    createHandset('Phone 2', 'android', {cars, disk, display}),
+  ];
+  const inHand = oneOf(handsets, disk, 'inHand');
+  inHand.follow(handset => handset.pickUp());
 
   return {
     backend,
-    car,
     display,
-    handsets: [first, second],
+    cars,
+    inView: oneOf(cars, disk, 'inView'),
+    handsets,
     inHand,
     async startOver() {
-      await backend.forgetWorld();
+      await backend.startOver(cars.map(({serial}) => serial));
       discarded.set(true);
       location.reload();
     },

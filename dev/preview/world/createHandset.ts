@@ -4,17 +4,20 @@ import {awayFrom} from '../../phone/fakeLocation';
 import {SimulatedPhone} from '../../phone/SimulatedPhone';
 import {folder, keepOn} from '../../phone/stored';
 import type {Disk} from '../../standins/Disk';
-import {FakeRadio} from '../../standins/FakeRadio';
 import {realClock} from '../../standins/realClock';
 import type {Display} from './Display';
 import {Handset} from './Handset';
 import {localeOf} from './locales';
+import {MeteredRadio} from './MeteredRadio';
 
 /** "Lying still" starts this far back, so that nobody waits minutes to see its effect. */
 const STILL_FOR_MS = 10 * 60_000;
 
+/** The second car starts out of range, so that a newcomer finds one unit to pair. */
+const OUT_OF_THE_WAY_M = 500;
+
 interface Surroundings {
-  car: SimulatedCar;
+  cars: [SimulatedCar, SimulatedCar];
   disk: Disk;
   display: Display;
 }
@@ -22,11 +25,17 @@ interface Surroundings {
 export function createHandset(
   name: string,
   platform: Device['platform'],
-  {car, disk: worldDisk, display}: Surroundings,
+  {cars, disk: worldDisk, display}: Surroundings,
 ): Handset {
   const disk = folder(worldDisk, name);
-  const radio = new FakeRadio(realClock, [car.antenna]);
-  const distance = keepOn(disk, 'distance', radio.distanceTo(car.serial));
+  const radio = new MeteredRadio(
+    realClock,
+    cars.map(car => car.antenna),
+  );
+  const [first, second] = cars;
+  const distanceTo = ({serial}: SimulatedCar) => radio.distanceTo(serial);
+  distanceTo(second).set(OUT_OF_THE_WAY_M);
+  cars.forEach(car => keepOn(disk, car.serial, distanceTo(car)));
   keepOn(disk, 'bluetooth', radio.powered);
 
   const phone = new SimulatedPhone({
@@ -35,7 +44,11 @@ export function createHandset(
     clock: realClock,
     disk,
     radio,
-    position: () => awayFrom(car.motion.place.get(), distance.get()),
+    position() {
+      const nearer =
+        distanceTo(second).get() < distanceTo(first).get() ? second : first;
+      return awayFrom(nearer.motion.place.get(), distanceTo(nearer).get());
+    },
   });
   phone.motion.handling.subscribe(
     handling => handling === 'still' && phone.motion.putDown(STILL_FOR_MS),
@@ -45,7 +58,7 @@ export function createHandset(
   );
   display.language.follow(tag => phone.locale.set(localeOf(tag)));
 
-  const handset = new Handset(name, phone, radio, distance);
+  const handset = new Handset(name, phone, radio);
   // As on an iPhone, a new language restarts the app.
   display.language.subscribe(() => handset.relaunch());
   display.mapToken.subscribe(() => handset.relaunch());

@@ -1,7 +1,6 @@
-import {FACTORY_SECRET_BYTES, fromBase64, toBase64} from '@fobless/protocol';
+import {FACTORY_SECRET_BYTES, toBase64} from '@fobless/protocol';
 import {MemoryApi} from '../../api/MemoryApi';
-import type {SentMail, UnitLabel} from '../../backend/ServerControls';
-import {folder, stored} from '../../phone/stored';
+import type {SentMail} from '../../backend/ServerControls';
 import type {Disk} from '../../standins/Disk';
 import {Observable} from '../../standins/Observable';
 import {portableCrypto} from '../../standins/portableCrypto';
@@ -12,33 +11,32 @@ import type {Backend} from './Backend';
 const sixDigits = () =>
   String(Math.floor(Math.random() * 1e6)).padStart(6, '0');
 
-const mintUnit = (): UnitLabel => ({
-  serial: `FB-${sixDigits()}`,
-  code: sixDigits(),
-  secret: toBase64(portableCrypto.randomBytes(FACTORY_SECRET_BYTES)),
-});
-
+/** It lives on the world's own disk, so it knows the world's units and ends with it. */
 export function memoryBackend(disk: Disk): Backend {
-  const kept = stored<UnitLabel | null>(disk, 'unit', null);
-  const unit = kept.get() ?? mintUnit();
-  kept.set(unit);
-
   const mails = new Observable<SentMail[]>([]);
   const api = new MemoryApi({
     clock: realClock,
     crypto: portableCrypto,
-    disk: folder(disk, 'api'),
+    disk,
     onMail: mail => mails.set([...mails.get(), mail]),
   });
-  api.addUnit({...unit, secret: fromBase64(unit.secret)});
   api.addAccount(TEST_LOGIN);
 
   return {
     cloud: api,
-    unit,
-    mails,
     uplink: api.unitLink.connect,
+    mails,
+    async mintUnit() {
+      const unit = {
+        serial: `FB-${sixDigits()}`,
+        code: sixDigits(),
+        secret: portableCrypto.randomBytes(FACTORY_SECRET_BYTES),
+      };
+      api.addUnit(unit);
+      return {...unit, secret: toBase64(unit.secret)};
+    },
+    knowsUnit: async () => true,
+    startOver: async () => {},
     expireSession: async () => api.expireSessions(),
-    forgetWorld: async () => {},
   };
 }

@@ -1,7 +1,5 @@
-import type {SentMail, UnitLabel} from '../../backend/ServerControls';
+import type {SentMail} from '../../backend/ServerControls';
 import {webSocketUplink} from '../../car/webSocketUplink';
-import {erase, stored} from '../../phone/stored';
-import type {Disk} from '../../standins/Disk';
 import {Observable} from '../../standins/Observable';
 import type {Backend} from './Backend';
 import {control} from './control';
@@ -15,22 +13,12 @@ function watchInbox(): Observable<SentMail[]> {
   return mails;
 }
 
-export async function serverBackend(url: string, disk: Disk): Promise<Backend> {
-  const kept = stored<UnitLabel | null>(disk, 'unit', null);
-  let unit = kept.get();
-  if (!unit || !(await control('knowsUnit', unit))) {
-    erase(disk);
-    unit = await control('mintUnit');
-    kept.set(unit);
-  }
-  const {serial} = unit;
-
-  return {
-    cloud: url,
-    unit,
-    mails: watchInbox(),
-    uplink: webSocketUplink(url, WebSocket),
-    expireSession: token => control('expireSession', token),
-    forgetWorld: () => control('startOver', serial),
-  };
-}
+export const serverBackend = (url: string): Backend => ({
+  cloud: url,
+  uplink: webSocketUplink(url, WebSocket),
+  mails: watchInbox(),
+  mintUnit: () => control('mintUnit'),
+  knowsUnit: unit => control('knowsUnit', unit),
+  startOver: serials => control('startOver', serials),
+  expireSession: token => control('expireSession', token),
+});

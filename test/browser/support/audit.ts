@@ -1,8 +1,8 @@
 import axe from 'axe-core';
 import type {Locator} from 'playwright-core';
+import {darkTheme} from '../../../src/theme/palette';
 
-/** What axe-core finds serious or critical in the document that holds `body`, frames left out. */
-export async function audit(body: Locator): Promise<string[]> {
+async function runAxe(body: Locator): Promise<string[]> {
   await body.evaluate((element, source) => {
     if (!('axe' in window)) {
       const script = document.createElement('script');
@@ -25,3 +25,19 @@ export async function audit(body: Locator): Promise<string[]> {
       ),
     );
 }
+
+/** What axe-core finds serious or critical in the document that holds `body`, frames left out. */
+export async function audit(body: Locator): Promise<string[]> {
+  // What is still fading in has too little contrast, so a finding has to last.
+  return (await runAxe(body)).length > 0 ? runAxe(body) : [];
+}
+
+/** Whether anything is drawn on the dark theme's ground. */
+export const isDark = (body: Locator): Promise<boolean> =>
+  body.evaluate((element, ground) => {
+    const {style} = document.createElement('div');
+    style.color = ground;
+    return [...element.querySelectorAll('div')].some(
+      box => getComputedStyle(box).backgroundColor === style.color,
+    );
+  }, darkTheme.colors.background);
