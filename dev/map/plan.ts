@@ -35,7 +35,7 @@ export function straight(from: Spot, to: Spot, stepM = 15): Spot[] {
 }
 
 /** A line from west to east: how far north it lies at each x. */
-export type Course = (x: number) => number;
+type Course = (x: number) => number;
 
 export const bypass: Course = x => 900 - Math.hypot(520, 0.8 * x);
 
@@ -48,7 +48,7 @@ export const follow = (
   stepM?: number,
 ): Spot[] => straight([fromX, 0], [toX, 0], stepM).map(([x]) => [x, course(x)]);
 
-export interface Plot {
+interface Plot {
   west: number;
   south: number;
   east: number;
@@ -57,7 +57,7 @@ export interface Plot {
 
 export const PARK: Plot = {west: 40, south: 0, east: 300, north: 250};
 
-export const isInside = ([x, y]: Spot, plot: Plot): boolean =>
+const isInside = ([x, y]: Spot, plot: Plot): boolean =>
   x > plot.west && x < plot.east && y > plot.south && y < plot.north;
 
 export const outline = ({west, south, east, north}: Plot): Spot[] => [

@@ -1,5 +1,5 @@
-import {createFormat} from '../../i18n/createFormat';
-import {createI18n} from '../../i18n/createI18n';
+import {createFormat} from '../i18n/createFormat';
+import {createI18n} from '../i18n/createI18n';
 import {opensDay} from './opensDay';
 
 const NOW = Date.parse('2027-01-20T12:00Z');
