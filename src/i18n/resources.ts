@@ -1,9 +1,4 @@
-import cloud from './parts/cloud.json';
-import maps from './parts/maps.json';
-import store from './parts/store.json';
-import ui from './parts/ui.json';
-
-const en = {...ui, ...store, ...maps, ...cloud};
+import en from './languages/en.json';
 
 export const resources = {en: {translation: en}};
 
