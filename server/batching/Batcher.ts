@@ -1,4 +1,7 @@
-import {setImmediate as nextTurn} from 'node:timers/promises';
+import {
+  setImmediate as nextTurn,
+  setTimeout as sleep,
+} from 'node:timers/promises';
 
 interface Waiter<Item, Result> {
   item: Item;
@@ -17,7 +20,11 @@ export class Batcher<Item, Result = void> {
   private readonly waiting: Waiter<Item, Result>[] = [];
   private running: Promise<void> | null = null;
 
-  constructor(private readonly run: (items: Item[]) => Promise<Result>) {}
+  /** With `gatherMs`, a batch that is not full waits that long for company. */
+  constructor(
+    private readonly run: (items: Item[]) => Promise<Result>,
+    private readonly gatherMs = 0,
+  ) {}
 
   add(item: Item): Promise<Result> {
     if (this.waiting.length >= MAX_WAITING) {
@@ -35,6 +42,9 @@ export class Batcher<Item, Result = void> {
 
   private async drain() {
     while (this.waiting.length > 0) {
+      if (this.gatherMs > 0 && this.waiting.length < MAX_BATCH) {
+        await sleep(this.gatherMs);
+      }
       const batch = this.waiting.splice(0, MAX_BATCH);
       try {
         const result = await this.run(batch.map(({item}) => item));

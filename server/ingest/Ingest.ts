@@ -6,7 +6,7 @@ import type {Delivery} from './delivery';
 import {storeIsolated} from './storeIsolated';
 
 /** A batch goes once it is this old, or this full. */
-const GATHER_MS = 10;
+const GATHER_MS = 50;
 const BATCH_REPORTS = 500;
 const MAX_BATCH_REPORTS = 2000;
 /** Batches in the database at once. */

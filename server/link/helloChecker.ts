@@ -7,10 +7,14 @@ import {findUnits} from '../units/unitRecords';
 
 export type Hello = Extract<UnitMessage, {type: 'hello'}>;
 
+/** Hellos gathered here go through every later query of a login together. */
+const GATHER_MS = 50;
+
 /** Gives the check that a hello answers the challenge, in the unit's present epoch or a later one. */
 export function helloChecker(context: Context) {
-  const lookups = new Batcher((serials: string[]) =>
-    findUnits(context, serials),
+  const lookups = new Batcher(
+    (serials: string[]) => findUnits(context, serials),
+    GATHER_MS,
   );
 
   return async ({serial, epoch, answer}: Hello, challenge: Uint8Array) => {
