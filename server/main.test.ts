@@ -11,6 +11,7 @@ import {
   PASSWORD,
   signIn,
 } from '../test/support/testClient';
+import {holdOpen} from '../test/support/testDatabase';
 import {startTestServer, type TestServer} from '../test/support/testServer';
 import {until} from '../test/support/until';
 
@@ -71,18 +72,12 @@ test('at SIGTERM it finishes the request in progress, then exits', async () => {
   const {printed, ended} = launch();
   const url = await printed(ITS_URL);
   const {api} = await signIn({...server, url});
-  const {pool} = server.context;
-  const blocker = await pool.connect();
-  await blocker.query('begin; select from accounts for update');
-  const saving = api.savePreferences({language: 'es'});
-  await until(
-    async () =>
-      (
-        await pool.query(
-          `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock' and query ~ 'accounts'`,
-        )
-      ).rowCount,
+  const held = await holdOpen(
+    server.database.url,
+    'select from accounts for update',
   );
+  const saving = api.savePreferences({language: 'es'});
+  await until(held.countWaiting);
 
   child.kill('SIGTERM');
   await until(() =>
@@ -91,8 +86,7 @@ test('at SIGTERM it finishes the request in progress, then exits', async () => {
       () => true,
     ),
   );
-  await blocker.query('commit');
-  blocker.release();
+  await held.commit();
   expect(await saving).toMatchObject({language: 'es'});
   expect(await ended).toMatchObject({code: 0});
 });

@@ -19,3 +19,8 @@ export function isOutage(error: unknown): boolean {
 
 export const isDeadlock = (error: unknown): boolean =>
   error instanceof DatabaseError && error.code === '40P01';
+
+/** The row belongs to a vehicle that has been unpaired since it was read. */
+export const isVehicleGone = (error: unknown): boolean =>
+  error instanceof DatabaseError &&
+  /_vehicle_id_fkey$/.test(error.constraint ?? '');

@@ -1,7 +1,7 @@
-import {Client} from 'pg';
 import {DatabaseRelay} from '../../test/support/DatabaseRelay';
 import {outcomeOf} from '../../test/support/outcomes';
 import {clientOf, signIn} from '../../test/support/testClient';
+import {holdOpen} from '../../test/support/testDatabase';
 import {startTestServer, type TestServer} from '../../test/support/testServer';
 import {until} from '../../test/support/until';
 import {lockAccount} from '../accounts/lockAccount';
@@ -59,14 +59,13 @@ staged(
   'a request that waits too long for a lock leaves nothing waiting in the database',
   async ({direct}) => {
     const {api} = await signIn(direct);
-    const blocker = new Client(direct.database.url);
-    await blocker.connect();
-    await blocker.query('begin; select from accounts for update');
-    const outcome = await outcomeOf(api.savePreferences({language: 'es'}));
-    const waiting = await blocker.query(
-      'select from pg_stat_activity where pg_backend_pid() = any(pg_blocking_pids(pid))',
+    const held = await holdOpen(
+      direct.database.url,
+      'select from accounts for update',
     );
-    await blocker.end();
-    expect([outcome, waiting.rowCount]).toEqual(['unreachable', 0]);
+    const outcome = await outcomeOf(api.savePreferences({language: 'es'}));
+    const waiting = await held.countWaiting();
+    await held.commit();
+    expect([outcome, waiting]).toEqual(['unreachable', 0]);
   },
 );

@@ -2,7 +2,7 @@ import {STATUS_CODES} from 'node:http';
 import type {Socket} from 'node:net';
 import {ApiError} from '@fobless/protocol';
 import type {FastifyError, FastifyReply, FastifyRequest} from 'fastify';
-import {isOutage} from '../database/faults';
+import {isOutage, isVehicleGone} from '../database/faults';
 
 export const MAX_BODY_BYTES = 64 * 1024;
 
@@ -24,6 +24,9 @@ function toApiError(error: FastifyError | ApiError): ApiError {
   }
   if (error.statusCode && error.statusCode < 500) {
     return new ApiError('invalid_input', {message: error.message});
+  }
+  if (isVehicleGone(error)) {
+    return new ApiError('not_found');
   }
   return new ApiError(isOutage(error) ? 'unreachable' : 'internal');
 }

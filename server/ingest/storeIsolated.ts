@@ -18,11 +18,6 @@ function narrow(batch: Delivery[]): Delivery[][] {
   if (!only || batch.length > 1) {
     return halves(batch);
   }
-  if (only.sender.trip) {
-    // The fault may be the remembered trip, which retention has deleted.
-    only.sender.trip = null;
-    return [batch];
-  }
   return only.reports.length > 1
     ? halves(only.reports).map(reports => [{...only, reports}])
     : [];
@@ -37,10 +32,13 @@ export async function storeIsolated(
     await storeReports(context.db, batch);
     return 0;
   } catch (error) {
+    // Retention or a failover may have taken a remembered trip away.
+    const remembering = batch.filter(({sender}) => sender.trip);
+    remembering.forEach(({sender}) => (sender.trip = null));
     if (!isBadData(error)) {
       throw error;
     }
-    const parts = narrow(batch);
+    const parts = remembering.length > 0 ? [batch] : narrow(batch);
     if (parts.length === 0) {
       // Not the whole error: its text may quote a position.
       context.log.warn(

@@ -71,6 +71,8 @@ export class Links {
 
   /** Reads the unit's owner and configuration again, and sends it what is new. */
   refresh(link: Link): Promise<void> {
+    // A database that failed over may have lost the trip, and given its id to another car's.
+    link.trip = null;
     return this.refreshes.add(link);
   }
 
@@ -84,8 +86,8 @@ export class Links {
     const gone = ended.filter(link => !this.get(link.serial));
     if (gone.length > 0) {
       const serials = gone.map(link => link.serial);
-      await releaseLinks(this.context.db, this.bus.node, serials);
-      gone.forEach(link => this.announce(link));
+      const rows = await releaseLinks(this.context.db, this.bus.node, serials);
+      rows.forEach(row => this.bus.send({kind: 'link', ...row}));
     }
     for (const link of ended) {
       if (this.unreleased.get(link.serial) === link) {
@@ -144,19 +146,12 @@ export class Links {
           now: Date.now(),
           sealedConfig: isNews ? sealedConfig : null,
         });
-        this.announce(link);
+        const {serial, linkNo} = link;
+        const vehicleId = vehicle?.id ?? null;
+        this.bus.send({kind: 'link', serial, linkNo, vehicleId});
       } else if (isNews) {
         link.send({type: 'config', sealedConfig});
       }
     }
-  }
-
-  private announce({serial, linkNo, vehicle}: Link) {
-    this.bus.send({
-      kind: 'link',
-      serial,
-      linkNo,
-      vehicleId: vehicle?.id ?? null,
-    });
   }
 }

@@ -15,13 +15,22 @@ export async function claimLinks(db: Db, node: number, serials: string[]) {
   return new Map(rows.map(({serial, linkNo}) => [serial, linkNo]));
 }
 
-/** Leaves alone a unit that has moved to another process. */
+/** Gives the links that it released: a unit that has moved to another process is left alone. */
 export const releaseLinks = (db: Db, node: number, serials: string[]) =>
   db
     .updateTable('unitLinks')
     .set({node: null})
     .where('node', '=', node)
     .where('serial', 'in', serials)
+    .returning(outer => [
+      'serial',
+      'linkNo',
+      outer
+        .selectFrom('vehicles')
+        .select('id')
+        .whereRef('unitSerial', '=', 'serial')
+        .as('vehicleId'),
+    ])
     .execute();
 
 /** Each unit's latest link number, and its vehicle's stored state. */

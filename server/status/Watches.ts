@@ -23,12 +23,15 @@ export class Watches {
     private readonly statuses: Statuses,
   ) {
     statuses.onState = state => {
-      this.showState(state);
+      this.showState(state, true);
       this.elsewhere
         .get(state.vehicleId)
         ?.forEach(node => bus.send({kind: 'state', state}, node));
     };
-    bus.on('state', ({state}) => this.showState(state));
+    // It may arrive after the news that its unit has left, so it brings no car online.
+    bus.on('state', ({state}) =>
+      this.showState(state, this.here.get(state.vehicleId)?.online ?? true),
+    );
     bus.on('watch', watch => this.noteElsewhere(watch));
     bus.on('link', async ({vehicleId}) => {
       if (vehicleId && this.here.has(vehicleId)) {
@@ -65,9 +68,9 @@ export class Watches {
     }
   }
 
-  private showState(state: VehicleState) {
+  private showState(state: VehicleState, online: boolean) {
     if (this.here.has(state.vehicleId)) {
-      this.show(statusOf(state.vehicleId, true, state));
+      this.show(statusOf(state.vehicleId, online, state));
     }
   }
 

@@ -1,7 +1,6 @@
-import {Client} from 'pg';
 import {publish} from '../../server/bus/publish';
 import {signIn} from '../support/testClient';
-import {administer, duringOutage} from '../support/testDatabase';
+import {administer, duringOutage, holdOpen} from '../support/testDatabase';
 import {until} from '../support/until';
 import {withServer} from './support/fixtures';
 import {LivePhone} from './support/LivePhone';
@@ -157,15 +156,16 @@ it('holds one message a unit while the database stalls, however many it sends', 
   const {link, vehicleId, report} = await onlineCar();
   await report(point(2));
   const before = await metric('reports_acknowledged_total');
-  const blocker = new Client(server.database.url);
-  await blocker.connect();
-  await blocker.query('begin; lock table trip_points in exclusive mode');
+  const held = await holdOpen(
+    server.database.url,
+    'lock table trip_points in exclusive mode',
+  );
   for (let seq = 3; seq < 1000; seq++) {
     link.send({type: 'reports', ownershipId: vehicleId, reports: [point(seq)]});
   }
   await link.ping();
   const unreadWhileStalled = [...link.unread];
-  await blocker.end();
+  await held.commit();
 
   expect(unreadWhileStalled).toEqual([]);
   expect((await link.next('ack')).seq).toBe(3);

@@ -1,4 +1,5 @@
 import {mintUnit, pair, signIn} from '../support/testClient';
+import {holdOpen} from '../support/testDatabase';
 import {until} from '../support/until';
 import {withServer} from './support/fixtures';
 import {LivePhone} from './support/LivePhone';
@@ -36,12 +37,13 @@ describe('a watching phone', () => {
   it('sees a state while the database cannot take it', async () => {
     const car = await onlineCar();
     const phone = await LivePhone.watch(server.url, car);
-    const blocker = await server.context.pool.connect();
-    await blocker.query('begin; lock table vehicle_states in exclusive mode');
+    const held = await holdOpen(
+      server.database.url,
+      'lock table vehicle_states in exclusive mode',
+    );
     await car.link.state(1, {locked: false});
     const state = await until(() => phone.status?.state);
-    await blocker.query('rollback');
-    blocker.release();
+    await held.commit();
     expect(state.locked).toBe(false);
   });
 

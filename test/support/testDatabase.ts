@@ -48,3 +48,21 @@ export async function duringOutage(name: string, work: () => Promise<void>) {
     await administer(`alter database ${name} allow_connections true`);
   }
 }
+
+/** Keeps a transaction open, with the locks that `statement` takes, until `commit`. */
+export async function holdOpen(url: string, statement: string) {
+  const client = new Client(url);
+  await client.connect();
+  await client.query(`begin; ${statement}`);
+  const waiting = () =>
+    client.query(
+      'select from pg_locks where not granted and pg_backend_pid() = any(pg_blocking_pids(pid))',
+    );
+  return {
+    countWaiting: async () => (await waiting()).rowCount,
+    async commit() {
+      await client.query('commit');
+      await client.end();
+    },
+  };
+}
