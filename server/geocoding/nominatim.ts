@@ -1,16 +1,11 @@
-import type {LatLon} from '@fobless/protocol';
+import {lineSchema, type LatLon} from '@fobless/protocol';
 import * as z from 'zod';
 
 const TIMEOUT_MS = 3000;
+const MAX_NAME_LENGTH = 100;
 
-const part = z
-  .string()
-  .transform(text =>
-    text
-      .replace(/[\s\p{Cc}]+/gu, ' ')
-      .trim()
-      .slice(0, 100),
-  )
+const part = lineSchema('A name', 0, Infinity)
+  .transform(text => Array.from(text).slice(0, MAX_NAME_LENGTH).join(''))
   .optional();
 
 const answerSchema = z.object({
@@ -36,7 +31,11 @@ export async function askNominatim(
   if (!response.ok) {
     throw new Error(`Nominatim answered with status ${response.status}.`);
   }
-  const {address} = answerSchema.parse(await response.json());
+  // The parser's own error would quote the answer, and with it a position.
+  const answer = await response.json().catch(() => {
+    throw new Error('Nominatim did not answer in JSON.');
+  });
+  const {address} = answerSchema.parse(answer);
   const town =
     address.city ?? address.town ?? address.village ?? address.hamlet;
   return [address.road, town].filter(Boolean).join(', ') || null;

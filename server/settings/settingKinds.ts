@@ -37,6 +37,12 @@ export const publicUrl = urlOf('http')
   )
   .transform(url => url.origin + url.pathname.replace(/\/+$/, ''));
 
+/** `fetch` refuses a login in the address, with an error that quotes it and the position. */
+export const nominatimUrl = urlOf('http').refine(text => {
+  const {username, password} = new URL(text);
+  return !username && !password;
+}, 'must hold no user name or password');
+
 export const proxy = z
   .union(
     [

@@ -37,6 +37,7 @@ test.each([
   ['TRUSTED_PROXIES', 'true'],
   ['TRUSTED_PROXIES', '0.0.0.0/0'],
   ['ALLOWED_ORIGINS', '*'],
+  ['NOMINATIM_URL', 'https://maps:hunter2@maps.example.com'],
   ['METRICS_TOKEN', 'short'],
   ['LOG_LEVEL', 'loud'],
 ])('refuses a bad %s by name, without repeating it (%#)', (name, value) => {

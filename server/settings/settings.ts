@@ -4,6 +4,7 @@ import {
   count,
   encryptionKey,
   listOf,
+  nominatimUrl,
   origin,
   proxy,
   publicUrl,
@@ -25,7 +26,7 @@ const settingsSchema = z
     PORT: count(0, 65_535).default(3000),
     TRUSTED_PROXIES: listOf(proxy).default([]),
     ALLOWED_ORIGINS: listOf(origin).default([]),
-    NOMINATIM_URL: urlOf('http').optional(),
+    NOMINATIM_URL: nominatimUrl.optional(),
     METRICS_TOKEN: z
       .string()
       .min(20, 'must have at least 20 characters')

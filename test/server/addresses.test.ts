@@ -17,7 +17,7 @@ beforeAll(async () => {
   settings.NOMINATIM_URL = `http://127.0.0.1:${port}/nominatim/`;
 });
 afterAll(() => nominatim.close().closeAllConnections());
-const {onlineCar} = withServer(settings);
+const {server, onlineCar} = withServer(settings);
 
 const MUNICH = {lat: 48.1374, lon: 11.5755};
 const AUGSBURG = {lat: 48.3715, lon: 10.8985};
@@ -62,4 +62,20 @@ it('names no town for a place far from any', async () => {
     startAddress: null,
     endAddress: 'Munich',
   });
+});
+
+it('shortens a long street name between characters', async () => {
+  const road = 'a'.repeat(99) + '𠮷𠮷';
+  answer = (_, response) => response.end(JSON.stringify({address: {road}}));
+  const {named} = await drive(MUNICH, AUGSBURG);
+  expect((await named()).endAddress).toBe('a'.repeat(99) + '𠮷');
+});
+
+it('logs nothing of an answer that it cannot read, which may quote the position', async () => {
+  const warned = jest.spyOn(server.context.log, 'warn');
+  answer = (_, response) => response.end('at 48.137400');
+  await (await drive(MUNICH, MUNICH)).named();
+  const logged = warned.mock.calls.map(([{err}]: any) => err?.message).join();
+  expect(logged).toContain('Nominatim');
+  expect(logged).not.toContain('48.13');
 });
