@@ -1,3 +1,4 @@
+import {outcomesOf} from '../support/outcomes';
 import {DEFAULT_SETTINGS} from '@fobless/protocol';
 import {pair, signIn} from '../support/testClient';
 import {until} from '../support/until';
@@ -137,4 +138,14 @@ it("skips no alert for a phone that follows `seq` while the account's cars repor
   }
   await reported;
   expect(new Set(seen).size).toBe(100);
+});
+
+it("takes 60 of an account's SOS events an hour, so that its mail cannot fill the queue", async () => {
+  const {api, vehicleId} = await onlineCar();
+  const sos = {vehicleId, at: Date.now(), lat: null, lon: null};
+  expect(
+    await outcomesOf(62, n =>
+      api.logSos({...sos, id: String(n).padStart(16, '0')}),
+    ),
+  ).toEqual({ok: 60, rate_limited: 2});
 });
