@@ -38,7 +38,8 @@ function readTable(text: string): string[][] {
   const separator = SEPARATORS.find(candidate =>
     parse(candidate, MAX_TITLE_ROWS).data.some(isHeader),
   );
-  if (!separator) {
+  // Read as UTF-8, a UTF-16 header has a NUL after each letter and would still match.
+  if (!separator || text.includes('\0')) {
     throw new OperatorError(
       'The file has no header row with the columns serial, code and secret. It must be saved as CSV in UTF-8.',
     );

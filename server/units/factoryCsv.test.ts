@@ -64,6 +64,10 @@ test.each([
   ],
   [/more than one code column/, CLEAN.replace('secret', 'secret,code')],
   [/no header row/, CLEAN.replace(HEADER, '')],
+  [
+    /saved as CSV in UTF-8/,
+    Buffer.from(`\ufeff${CLEAN}`, 'utf16le').toString(),
+  ],
   [/no units/, HEADER],
 ])('refuses a file with %s', (message, text) => {
   expect(() => readFactoryCsv(text)).toThrow(message);
