@@ -9,6 +9,7 @@ const allOf = (pattern: RegExp, text: string) =>
   Array.from(text.matchAll(pattern), ([, found]) => found!).sort();
 
 const plist = read('ios/Fobless/Info.plist');
+const project = read('ios/Fobless.xcodeproj/project.pbxproj');
 
 it('lists every font for iOS', () => {
   const fonts = readdirSync(inRepository('src/assets/fonts'));
@@ -46,10 +47,18 @@ it('opens the sign-in link on both systems', () => {
 });
 
 it('has every file that the Xcode project names', () => {
-  const project = read('ios/Fobless.xcodeproj/project.pbxproj');
   const paths = allOf(/ path = ((?:Fobless|\.\.)\/[^;]+);/g, project);
   expect(paths).toContain('Fobless/FoblessPhone.mm');
   expect(
     paths.filter(path => !existsSync(inRepository(`ios/${path}`))),
   ).toEqual([]);
+});
+
+it('builds the app and its pods for the same version of iOS', () => {
+  const targets = new Set(
+    allOf(/IPHONEOS_DEPLOYMENT_TARGET = (.+);/g, project),
+  );
+  expect([...targets]).toEqual(
+    allOf(/^min_ios = '(.+)'/gm, read('ios/Podfile')),
+  );
 });
