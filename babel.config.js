@@ -1,5 +1,10 @@
+const {version} = require('@babel/runtime/package.json');
+
 module.exports = {
-  presets: ['module:@react-native/babel-preset'],
+  // Not told the runtime's version, Babel copies its newer helpers into every file that needs them.
+  presets: [
+    ['module:@react-native/babel-preset', {enableBabelRuntime: version}],
+  ],
   plugins: [
     // zod re-exports namespaces, which the preset leaves alone.
     '@babel/plugin-transform-export-namespace-from',
