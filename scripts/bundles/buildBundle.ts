@@ -27,7 +27,14 @@ export function buildBundle(
     `--sourcemap-output=${script}.map`,
     `--assets-dest=${join(folder, `${platform}-assets`)}`,
   );
-  hermesc('-emit-binary', '-O', '-w', `-out=${bytecode}`, script);
+  hermesc(
+    '-emit-binary',
+    '-O',
+    '-output-source-map',
+    '-w',
+    `-out=${bytecode}`,
+    script,
+  );
 
   const map: SourceMapPayload = JSON.parse(
     readFileSync(`${script}.map`, 'utf8'),
