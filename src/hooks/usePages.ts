@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import type {Page} from '../store/api/paging';
+import type {Page} from '../store/api/catchUp';
 
 interface InfiniteQuery<Item> {
   currentData?: {pages: Page<Item>[]};

@@ -1,8 +1,8 @@
-import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
 import {listenToSignal, type SignalListener} from '../store/cars/keyThunks';
 import {useCarLink} from './useCarState';
-import {useAppDispatch, useAppSelector} from './useStore';
+import {useInView} from './useInView';
+import {useAppDispatch} from './useStore';
 
 type Signal = Parameters<SignalListener>[0];
 
@@ -20,8 +20,7 @@ export function useSignalListener(vehicleId: string, listener: SignalListener) {
 export function useSignal(vehicleId: string): Signal | null {
   const [signal, setSignal] = useState<Signal | null>(null);
   const connected = useCarLink(vehicleId) === 'connected';
-  const foreground = useAppSelector(state => state.phone.foreground);
-  const wanted = useIsFocused() && foreground && connected;
+  const wanted = useInView() && connected;
   useSignalListener(vehicleId, reading => wanted && setSignal(reading));
   if (signal && !wanted) {
     setSignal(null);

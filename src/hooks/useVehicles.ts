@@ -1,6 +1,7 @@
 import type {Vehicle} from '@fobless/protocol';
 import {useCallback} from 'react';
 import {vehicleApi} from '../store/api/vehicleApi';
+import {selectVehicle} from '../store/vehicles/selectors';
 import {vehicleSelected} from '../store/vehicles/vehiclesSlice';
 import {useAppDispatch, useAppSelector} from './useStore';
 
@@ -30,6 +31,4 @@ export function useVehicles() {
 }
 
 export const useSelectedVehicle = (): Vehicle | undefined =>
-  useAppSelector(({vehicles}) =>
-    vehicles.all.find(({id}) => id === vehicles.selectedId),
-  );
+  useAppSelector(state => selectVehicle(state, state.vehicles.selectedId));

@@ -1,26 +1,24 @@
-import {toHex, type Stop} from '@fobless/protocol';
-import {persistStore, type Persistor} from 'redux-persist';
+import type {Stop} from '@fobless/protocol';
+import {persistStore} from 'redux-persist';
 import {createI18n, languageOf} from '../i18n/createI18n';
 import {PhoneKey} from '../key/PhoneKey';
 import type {Services} from '../services/Services';
 import {followAlerts} from './alerts/followAlerts';
 import {configureKey} from './cars/configureKey';
+import {withdrawLockWarnings} from './cars/confirmLock';
 import {hearKey} from './cars/hearKey';
 import {followCloud} from './connection/followCloud';
 import {createStore} from './createStore';
 import {stopAll} from './follow';
 import {keepCache} from './persistence';
 import {followPhone} from './phone/followPhone';
-import {installed} from './phone/installSlice';
 import {keepAlive} from './phone/keepAlive';
 import {checkPermissions} from './phone/permissions';
 import {appStarted, localeRead} from './phone/phoneSlice';
 import {keepPreferences} from './session/keepPreferences';
-import {restoreSession} from './session/lifecycle';
+import {restoreSession} from './session/restoreSession';
 import {deliverSos} from './sos/deliverSos';
 import type {AppContext} from './types';
-
-const INSTALL_ID_BYTES = 16;
 
 /** Each of these runs from the moment that the cache is read until the app stops. */
 const DUTIES = [
@@ -30,13 +28,13 @@ const DUTIES = [
   keepCache,
   followCloud,
   followAlerts,
+  withdrawLockWarnings,
   deliverSos,
   keepPreferences,
 ];
 
 export interface Runtime extends Omit<AppContext, 'flush'> {
   store: ReturnType<typeof createStore>;
-  persistor: Persistor;
   /** Resolves once the cache is written. */
   stop(): Promise<void>;
 }
@@ -66,10 +64,6 @@ export function startApp(services: Services): Runtime {
     if (stopped) {
       return;
     }
-    if (!store.getState().install.id) {
-      const id = toHex(services.crypto.randomBytes(INSTALL_ID_BYTES));
-      store.dispatch(installed(id));
-    }
     stopDuties = stopAll(...DUTIES.map(duty => duty(store, context)));
     await store.dispatch(restoreSession());
     store.dispatch(appStarted());
@@ -83,5 +77,5 @@ export function startApp(services: Services): Runtime {
     persistor.pause();
   }
 
-  return {store, persistor, key, i18n, services, stop};
+  return {store, key, i18n, services, stop};
 }

@@ -6,6 +6,7 @@ import {
 } from '@fobless/protocol';
 import {appearanceChosen} from '../../src/store/phone/installSlice';
 import {selectDistanceUnit} from '../../src/store/session/selectors';
+import sessionV1 from './fixtures/session-v1.json';
 import storedV1 from './fixtures/storage-v1.json';
 import {AT_THE_DOOR, IN_RANGE} from './support/TestApp';
 import {createWorld, pairedWorld} from './support/world';
@@ -16,7 +17,8 @@ test('storage holds no token and no key', async () => {
 
   expect(app.stored).toContain(vehicleId);
   expect(app.stored).not.toContain(key!.secret);
-  expect(app.stored).not.toContain(phone.sessionVault.token.get()!);
+  const {token} = JSON.parse(phone.sessionVault.token.get()!);
+  expect(app.stored).not.toContain(token);
 });
 
 test('positions and signal readings are written about once a minute, and on leaving the screen', async () => {
@@ -82,13 +84,13 @@ test('storage that cannot be read is waited for, and not written over', async ()
   });
 });
 
-// The fixture is what a released app wrote. Never edit it: add a migration.
+// The fixtures are what a released app wrote. Never edit them: add a migration.
 test('storage in format version 1 opens whole', async () => {
   const app = createWorld().addPhone();
   for (const [name, value] of Object.entries(storedV1)) {
     app.phone.storage.set(name, value);
   }
-  app.phone.sessionVault.token.set('token');
+  app.phone.sessionVault.token.set(JSON.stringify(sessionV1));
   app.phone.internet.set(false);
   await app.launch();
 
@@ -116,6 +118,18 @@ test('storage in format version 1 opens whole', async () => {
   expect(sos.map(each => endpoints.logSos.input.parse(each))).toMatchObject([
     {vehicleId, lat: 48.2},
   ]);
+});
+
+test("the keychain's session in format version 1 opens whole", async () => {
+  const app = createWorld().addPhone();
+  app.phone.sessionVault.token.set(JSON.stringify(sessionV1));
+  app.phone.internet.set(false);
+  const setToken = jest.fn();
+  await app.launch(({api}) => ({api: {...api, setToken}}));
+
+  const {token, installId, ...session} = sessionV1;
+  expect(setToken).toHaveBeenLastCalledWith(token);
+  expect(app.state).toMatchObject({install: {id: installId}, session});
 });
 
 test('a stopped app has written its cache, and acts no more', async () => {

@@ -177,10 +177,12 @@ test('sign-out and unpair are refused offline, and lose nothing', async () => {
   expect(phone.vehicleIds()).toEqual([vehicleId]);
 });
 
-test('a new install wipes what an old one left in the keychain', async () => {
+test('what the keychain would not delete at sign-out goes at the next start', async () => {
   const {app, phone} = await pairedWorld();
-  phone.kill();
-  [...phone.storage.keys()].forEach(name => phone.storage.delete(name));
+  phone.sessionVault.failures = 1;
+  phone.keyVault.failures = 1;
+  await app.signOut();
+  expect(phone.sessionVault.token.get()).not.toBeNull();
   await app.launch();
 
   expect(app.status).toBe('signed_out');

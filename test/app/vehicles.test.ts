@@ -93,3 +93,25 @@ test('service mode reaches the car, and ends', async () => {
   await app.run(endServiceMode.initiate({vehicleId}));
   expect((await app.send(vehicleId, 'start')).status).toBe('acked');
 });
+
+test.each([-3, 3])(
+  'service mode lasts its hour on a phone whose clock is off by %i hours',
+  async hours => {
+    const {app, phone, clock, pass, vehicleId} = await pairedWorld();
+    const now = () => clock.now() + hours * 3_600_000;
+    await app.launch(services => ({clock: {...services.clock, now}}));
+    const minutesLeft = ({serviceUntil} = app.state.vehicles.all[0]) =>
+      Math.round((serviceUntil! - now()) / 60_000);
+
+    const saved = await app.run(
+      vehicleApi.endpoints.startServiceMode.initiate({vehicleId, minutes: 60}),
+    );
+    expect(minutesLeft(saved)).toBe(60);
+
+    phone.foreground.set(false);
+    await pass(60_000);
+    phone.foreground.set(true);
+    await pass(1000);
+    expect(minutesLeft()).toBe(59);
+  },
+);

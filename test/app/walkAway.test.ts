@@ -21,7 +21,15 @@ async function atAnUnlockedCar() {
     await pass(60_000);
     return phone.notifications.get();
   }
-  return {...world, warningsAfterLeaving};
+
+  async function dropLink() {
+    expect(app.car(world.vehicleId).link).toBe('connected');
+    app.radio.powered.set(false);
+    await pass(3000);
+    expect(app.car(world.vehicleId).link).not.toBe('connected');
+    app.radio.powered.set(true);
+  }
+  return {...world, warningsAfterLeaving, dropLink};
 }
 
 test('a lock that the car confirms raises no warning', async () => {
@@ -71,4 +79,58 @@ test('nor does one that leaves another phone at the car', async () => {
 
   expect(await warningsAfterLeaving()).toEqual([]);
   expect(car.body.state.get().locked).toBe(false);
+});
+
+test('a phone with no internet does warn of a door that it saw open', async () => {
+  const {phone, car, pass, warningsAfterLeaving} = await atAnUnlockedCar();
+  phone.internet.set(false);
+  car.body.set({doorOpen: true});
+  await pass(1000);
+  expect(await warningsAfterLeaving()).toMatchObject([
+    {title: 'My car may be unlocked'},
+  ]);
+  expect(car.body.state.get().locked).toBe(false);
+});
+
+test.each([true, false])(
+  'a short drop of the link beside the car raises no warning (car online: %s)',
+  async online => {
+    const {phone, car, pass, dropLink} = await atAnUnlockedCar();
+    car.mobileSignal.set(online);
+    await dropLink();
+    await pass(60_000);
+    expect(car.body.state.get().locked).toBe(false);
+    expect(phone.notifications.get()).toEqual([]);
+  },
+);
+
+test('nor does a second drop just as the wait after the first runs out', async () => {
+  const {phone, car, pass, dropLink} = await atAnUnlockedCar();
+  car.mobileSignal.set(false);
+  await dropLink();
+  await pass(20_500);
+  await dropLink();
+  await pass(60_000);
+  expect(car.body.state.get().locked).toBe(false);
+  expect(phone.notifications.get()).toEqual([]);
+});
+
+test('a drop and then a real departure warn once', async () => {
+  const {car, pass, dropLink, warningsAfterLeaving} = await atAnUnlockedCar();
+  car.body.set({doorOpen: true});
+  await dropLink();
+  await pass(5000);
+  expect(await warningsAfterLeaving()).toHaveLength(1);
+});
+
+test("the warning's banner goes once the car has locked", async () => {
+  const {app, phone, car, pass, warningsAfterLeaving} = await atAnUnlockedCar();
+  phone.foreground.set(true);
+  car.body.set({doorOpen: true});
+  await warningsAfterLeaving();
+  expect(app.state.notices).toMatchObject([{title: 'My car may be unlocked'}]);
+
+  car.body.set({doorOpen: false});
+  await pass(5000);
+  expect(app.state.notices).toEqual([]);
 });

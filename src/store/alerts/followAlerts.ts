@@ -1,12 +1,12 @@
 import type {Stop, VehicleEvent} from '@fobless/protocol';
 import {createFormat} from '../../i18n/createFormat';
-import {cloudApi} from '../api/cloudApi';
 import {selectLiveSession} from '../connection/selectors';
 import {follow} from '../follow';
 import {selectDistanceUnit} from '../session/selectors';
 import {alertsAnnounced} from '../session/sessionSlice';
 import {wait} from '../timing';
 import type {AppContext, AppStore, AppThunk} from '../types';
+import {selectVehicle} from '../vehicles/selectors';
 import {announce} from './announce';
 import {digest} from './digest';
 
@@ -24,7 +24,7 @@ const announceAlerts =
     });
     for (const id of new Set(alerts.map(alert => alert.vehicleId))) {
       // A car that another phone has just paired may not be listed here yet.
-      const vehicle = state.vehicles.all.find(each => each.id === id) ?? {
+      const vehicle = selectVehicle(state, id) ?? {
         id,
         nickname: t('notices.yourCar'),
       };
@@ -33,7 +33,6 @@ const announceAlerts =
       for (const notice of digest(vehicle, own, {t, format, now})) {
         await dispatch(announce(notice));
       }
-      dispatch(cloudApi.util.invalidateTags([{type: 'events', id}]));
     }
     // The cursor moves last: an app that is killed before this tells again, and loses nothing.
     if (getState().session.user?.id === state.session.user?.id) {

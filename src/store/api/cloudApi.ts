@@ -1,4 +1,5 @@
 import {changeSchema, type Change} from '@fobless/protocol';
+import type {ThunkAction, UnknownAction} from '@reduxjs/toolkit';
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import type {Failure} from '../failure';
 import type {AppThunk} from '../types';
@@ -14,6 +15,18 @@ export const cloudApi = createApi({
   endpoints: () => ({}),
 });
 
+export type CloudState = Parameters<
+  typeof cloudApi.util.selectInvalidatedBy
+>[0];
+
+/** A thunk that needs nothing but this cache. */
+export type CloudThunk<Result = Promise<void>> = ThunkAction<
+  Result,
+  CloudState,
+  unknown,
+  UnknownAction
+>;
+
 export interface OfVehicle {
   vehicleId: string;
 }
@@ -24,12 +37,17 @@ export const tagOf =
     {type, id: vehicleId},
   ];
 
-/** Fetches again all that is on show, and resolves once it has come or failed. */
+/** Resolves once each fetch that is under way has come or failed. */
+export const fetchesSettled =
+  (): ThunkAction<Promise<void>, unknown, unknown, UnknownAction> =>
+  async dispatch => {
+    await Promise.all(dispatch(cloudApi.util.getRunningQueriesThunk()));
+  };
+
+/** Fetches again all that is on show. */
 export const refreshEverything = (): AppThunk => async dispatch => {
-  const settle = () =>
-    Promise.all(dispatch(cloudApi.util.getRunningQueriesThunk()));
   // The cache holds an invalidation back for as long as a call is under way.
-  await settle();
+  await dispatch(fetchesSettled());
   dispatch(cloudApi.util.invalidateTags(SUBJECTS));
-  await settle();
+  await dispatch(fetchesSettled());
 };

@@ -1,12 +1,19 @@
-import {ApiError, emailSchema} from '@fobless/protocol';
+import {ApiError, emailSchema, toHex} from '@fobless/protocol';
 import {createApi, fakeBaseQuery} from '@reduxjs/toolkit/query/react';
 import {languageOf} from '../../i18n/createI18n';
 import type {Failure} from '../failure';
+import {installed} from '../phone/installSlice';
 import {closeSession, openSession, revokeSession} from '../session/lifecycle';
 import {signInMailed} from '../session/sessionSlice';
 import {endpointOf, inSession, type Tools} from './endpointOf';
 
-function introduce({getState, services: {device}}: Tools) {
+const INSTALL_ID_BYTES = 16;
+
+/** What a sign-in tells the server of this phone. */
+function introduce({dispatch, getState, services: {crypto, device}}: Tools) {
+  if (!getState().install.id) {
+    dispatch(installed(toHex(crypto.randomBytes(INSTALL_ID_BYTES))));
+  }
   const {install, phone} = getState();
   const {distanceUnit, timeZone} = phone.locale;
   return {
@@ -36,7 +43,7 @@ export const sessionApi = createApi({
 
     requestSignInMail: build.mutation<void, {email: string}>(
       endpointOf(async ({email}, tools) => {
-        const {language} = introduce(tools).preferences;
+        const language = languageOf(tools.getState().phone.locale);
         await tools.api.requestSignInMail({email, language});
         tools.dispatch(signInMailed(emailSchema.parse(email)));
       }),

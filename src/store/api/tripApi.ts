@@ -1,24 +1,15 @@
 import type {Trip, TripPoint} from '@fobless/protocol';
+import type {Cursor, Page} from './catchUp';
 import {cloudApi, tagOf, type OfVehicle} from './cloudApi';
 import {inSession} from './endpointOf';
-import {
-  byCursor,
-  LARGEST_PAGE,
-  pageAt,
-  readAllPages,
-  type Cursor,
-  type Page,
-} from './paging';
+import {LARGEST_PAGE, latestFirst, readAllPages} from './paging';
 
 type OfTrip = OfVehicle & {tripId: string};
 
 const tripApi = cloudApi.injectEndpoints({
   endpoints: build => ({
     trips: build.infiniteQuery<Page<Trip>, OfVehicle, Cursor>({
-      ...inSession(({queryArg, pageParam}, {api}) =>
-        api.listTrips({...queryArg, ...pageAt(pageParam)}),
-      ),
-      infiniteQueryOptions: byCursor,
+      ...latestFirst<OfVehicle, Trip>((api, input) => api.listTrips(input)),
       providesTags: tagOf('trips'),
     }),
 

@@ -1,11 +1,7 @@
 import type {InputOf, KeyHolder, Vehicle} from '@fobless/protocol';
 import {selectLiveSession} from '../connection/selectors';
-import {takeVehicleList} from '../vehicles/takeVehicleList';
-import {
-  vehiclePaired,
-  vehicleRemoved,
-  vehicleSaved,
-} from '../vehicles/vehiclesSlice';
+import {takeSavedVehicle, takeVehicleList} from '../vehicles/takeVehicles';
+import {vehiclePaired, vehicleRemoved} from '../vehicles/vehiclesSlice';
 import {cloudApi, tagOf, type OfVehicle} from './cloudApi';
 import {inSession, type Tools} from './endpointOf';
 
@@ -28,9 +24,8 @@ async function listVehicles({api, dispatch, getState}: Tools): Promise<null> {
 const saving = <Input>(
   save: (input: Input, tools: Tools) => Promise<Vehicle>,
 ) =>
-  inSession<Input, Vehicle>(
-    async (input, tools) =>
-      tools.dispatch(vehicleSaved(await save(input, tools))).payload,
+  inSession<Input, Vehicle>(async (input, tools) =>
+    tools.dispatch(takeSavedVehicle(await save(input, tools))),
   );
 
 /** Vehicles land in their own slice, which is stored: the key needs them with no connection. */

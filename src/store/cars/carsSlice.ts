@@ -8,7 +8,7 @@ import {createAction, createSlice, type PayloadAction} from '@reduxjs/toolkit';
 import {REHYDRATE} from 'redux-persist';
 import type {KeyStatus, LinkStatus} from '../../key/types';
 import {vehicleRemoved} from '../vehicles/vehiclesSlice';
-import {onPhoneClock} from './onPhoneClock';
+import {clockLead, stateOnPhoneClock} from './onPhoneClock';
 
 /** What this phone knows of a car right now, from both channels. */
 export interface Car {
@@ -19,6 +19,10 @@ export interface Car {
   link: LinkStatus;
   key: KeyStatus;
   pending: Command[];
+  /** How often this phone has left the car unlocked, since the app started. */
+  departures: number;
+  /** How far the phone's clock was ahead of the server's at the last status. */
+  clockLeadMs: number;
 }
 
 export const UNKNOWN_CAR: Car = {
@@ -27,6 +31,8 @@ export const UNKNOWN_CAR: Car = {
   link: 'out_of_range',
   key: 'unread',
   pending: [],
+  departures: 0,
+  clockLeadMs: 0,
 };
 
 type Cars = Record<string, Car>;
@@ -55,12 +61,14 @@ export const carsSlice = createSlice({
     },
     statusHeard: {
       prepare: (status: CloudStatus, now: number) => ({
-        payload: {...status, state: onPhoneClock(status, now)},
+        payload: {...status, leadMs: clockLead(status.serverTime, now)},
       }),
-      reducer(cars, {payload}: PayloadAction<CloudStatus>) {
-        carOf(cars, payload.vehicleId).online = payload.online;
+      reducer(cars, {payload}: PayloadAction<CloudStatus & {leadMs: number}>) {
+        const car = carOf(cars, payload.vehicleId);
+        car.online = payload.online;
+        car.clockLeadMs = payload.leadMs;
         if (payload.state) {
-          merge(cars, payload.state);
+          merge(cars, stateOnPhoneClock(payload.state, payload.leadMs));
         }
       },
     },
@@ -69,6 +77,9 @@ export const carsSlice = createSlice({
     },
     keyChanged(cars, {payload}: About<{key: KeyStatus}>) {
       carOf(cars, payload.vehicleId).key = payload.key;
+    },
+    phoneLeft(cars, {payload: vehicleId}: PayloadAction<string>) {
+      carOf(cars, vehicleId).departures += 1;
     },
     commandChanged(cars, {payload: command}: PayloadAction<Command>) {
       const car = carOf(cars, command.vehicleId);
@@ -92,5 +103,6 @@ export const {
   statusHeard,
   linkChanged,
   keyChanged,
+  phoneLeft,
   commandChanged,
 } = carsSlice.actions;

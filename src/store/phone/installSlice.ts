@@ -3,7 +3,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 export type Appearance = 'system' | 'light' | 'dark';
 
 interface Install {
-  /** Empty only until the first start has made one. */
+  /** The server knows this phone by it. Empty until the first sign-in. */
   id: string;
   appearance: Appearance;
 }

@@ -4,7 +4,7 @@ import {follow} from '../follow';
 import type {State} from '../slices';
 import type {AppContext, AppStore} from '../types';
 
-/** Null until the keys are read: stopping then would end a start after a reboot. */
+/** Null until vehicles and keys are known: a stop would cancel Android's start after a reboot. */
 function selectWanted(state: State): boolean | null {
   const {bluetooth, background} = state.phone.permissions;
   if (bluetooth !== 'granted' || background !== 'granted') {
@@ -14,7 +14,10 @@ function selectWanted(state: State): boolean | null {
   if (keys.includes('held') || keys.includes('not_recognised')) {
     return true;
   }
-  return keys.includes('unread') ? null : false;
+  const listed = state.session.user
+    ? state.vehicles.loaded
+    : state.phone.started;
+  return listed && !keys.includes('unread') ? false : null;
 }
 
 /** Keeps the app running out of sight for as long as this phone is a key. */

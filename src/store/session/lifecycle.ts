@@ -1,57 +1,16 @@
 import {ApiError, type Session} from '@fobless/protocol';
 import {KeyError} from '../../key/KeyError';
 import {cloudApi} from '../api/cloudApi';
-import {tokenRestored} from '../connection/connectionSlice';
-import {readPatiently, wait} from '../timing';
 import type {AppThunk} from '../types';
-import {takeVehicleList} from '../vehicles/takeVehicleList';
-import {sessionExpired, signedIn, signedOut} from './sessionSlice';
-
-/** After this long the cache is shown, and the keychain is asked on behind it. */
-const KEYCHAIN_WAIT_MS = 500;
-
-/** What a failure leaves behind is wiped at the next start, and before the next sign-in. */
-const wipeSecrets =
-  (): AppThunk<Promise<boolean>> =>
-  async (_dispatch, _getState, {services, key}) => {
-    const results = await Promise.allSettled([
-      key.forgetAll(),
-      services.sessionVault.remove(),
-    ]);
-    const failures = results.filter(result => result.status === 'rejected');
-    failures.forEach(({reason}) => services.crashes.capture(reason));
-    return failures.length === 0;
-  };
-
-export const restoreSession =
-  (): AppThunk =>
-  async (dispatch, getState, {services}) => {
-    const {api, clock, sessionVault} = services;
-    if (!getState().session.user) {
-      // An iPhone's keychain outlives the app, so a new install may find an old one's secrets.
-      await dispatch(wipeSecrets());
-      return;
-    }
-    const restored = readPatiently(services, () => sessionVault.read()).then(
-      token => {
-        if (getState().connection.sessionNo > 0) {
-          return;
-        }
-        api.setToken(token);
-        if (token === null) {
-          dispatch(sessionExpired());
-        }
-        dispatch(tokenRestored());
-      },
-    );
-    await Promise.race([restored, wait(clock, KEYCHAIN_WAIT_MS)]);
-  };
+import {takeVehicleList} from '../vehicles/takeVehicles';
+import {keepSession, wipeSecrets} from './secrets';
+import {signedIn, signedOut} from './sessionSlice';
 
 /** Leaves nothing of the account on this phone. */
 export const closeSession =
-  (): AppThunk =>
-  async (dispatch, _getState, {services, flush}) => {
-    await dispatch(wipeSecrets());
+  (): AppThunk => async (dispatch, _getState, context) => {
+    const {services, flush} = context;
+    await wipeSecrets(context);
     dispatch(signedOut());
     dispatch(cloudApi.util.resetApiState());
     services.api.setToken(null);
@@ -79,24 +38,23 @@ export const revokeSession =
 
 export const openSession =
   ({token, ...session}: Session): AppThunk =>
-  async (dispatch, getState, {services, flush}) => {
-    const {api, crashes, sessionVault} = services;
+  async (dispatch, getState, context) => {
+    const {services, flush} = context;
+    const {api, crashes} = services;
     const last = getState().session.user;
     if (last?.id !== session.user.id) {
       if (last) {
         await dispatch(revokeSession()).catch(error => crashes.capture(error));
         await dispatch(closeSession());
       }
-      if (!(await dispatch(wipeSecrets()))) {
+      if (!(await wipeSecrets(context))) {
         throw new KeyError('vault_failed');
       }
     }
-    await sessionVault.save(token).catch(error => {
-      crashes.capture(error);
-      throw new KeyError('vault_failed');
-    });
+    const installId = getState().install.id;
+    await keepSession(services, {...session, token, installId});
     api.setToken(token);
-    // The first screen depends on the list. Without it, the app asks again once signed in.
+    // The list decides the first screen. If this call fails, it is made again once signed in.
     await api.listVehicles({}).then(
       list => dispatch(takeVehicleList(list)),
       () => {},

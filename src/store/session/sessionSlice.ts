@@ -32,6 +32,10 @@ export const sessionSlice = createSlice({
       // What happened while the session was expired is still to be announced.
       alertCursor: session.user ? session.alertCursor : payload.alertCursor,
     }),
+    sessionRecovered: (
+      _lost,
+      {payload}: PayloadAction<Omit<Session, 'token'>>,
+    ) => ({...initialState, ...payload}),
     accountRead(session, {payload}: PayloadAction<User>) {
       if (session.user?.id === payload.id) {
         session.user = copyWithStructuralSharing(session.user, payload);
@@ -50,6 +54,7 @@ export const sessionSlice = createSlice({
 export const {
   signInMailed,
   signedIn,
+  sessionRecovered,
   accountRead,
   alertsAnnounced,
   sessionExpired,

@@ -1,7 +1,18 @@
-import type {OutputOf} from '@fobless/protocol';
+import type {OutputOf, Vehicle} from '@fobless/protocol';
 import {statusHeard} from '../cars/carsSlice';
+import {vehicleOnPhoneClock} from '../cars/onPhoneClock';
+import {selectCar} from '../cars/selectors';
+import type {State} from '../slices';
 import type {AppThunk} from '../types';
-import {vehicleRemoved, vehiclesListed} from './vehiclesSlice';
+import {vehicleRemoved, vehicleSaved, vehiclesListed} from './vehiclesSlice';
+
+const asHeld = (state: State, vehicle: Vehicle) =>
+  vehicleOnPhoneClock(vehicle, selectCar(state, vehicle.id).clockLeadMs);
+
+export const takeSavedVehicle =
+  (vehicle: Vehicle): AppThunk<Vehicle> =>
+  (dispatch, getState) =>
+    dispatch(vehicleSaved(asHeld(getState(), vehicle))).payload;
 
 /** Keys to vehicles that the list lacks are deleted, so it must be newer than the last pairing. */
 export const takeVehicleList =
@@ -13,8 +24,8 @@ export const takeVehicleList =
         dispatch(vehicleRemoved(id));
       }
     }
-    dispatch(vehiclesListed(vehicles));
     for (const status of statuses) {
       dispatch(statusHeard(status, services.clock.now()));
     }
+    dispatch(vehiclesListed(vehicles.map(each => asHeld(getState(), each))));
   };
