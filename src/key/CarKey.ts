@@ -82,6 +82,9 @@ export class CarKey {
     const delivery = this.deliver(order);
     this.handlers.report({kind: 'command', command: pending});
     const outcome = await delivery;
+    if (outcome.status === 'acked' && outcome.channel === 'ble') {
+      this.passive.onCommand(type);
+    }
 
     const command = {
       ...pending,
@@ -106,7 +109,6 @@ export class CarKey {
   private async deliver(order: Order<CommandType>): Promise<Outcome> {
     this.bluetooth.supersede(order.cmd);
     if (this.link.conversation) {
-      this.passive.onCommand(order.cmd);
       return this.bluetooth.send(order, () => this.tryCloudToo(order));
     }
     if (

@@ -102,7 +102,7 @@ export class ProximityEngine {
     this.unlockedByHand = false;
   }
 
-  /** This phone is sending a command over Bluetooth. */
+  /** The unit has carried out a command that this phone sent over Bluetooth. */
   onCommand(type: CommandType, now: number): void {
     const beside =
       (this.average.at(now) ?? 0) >= this.thresholds.unlockRssi - BESIDE_DB;

@@ -342,6 +342,15 @@ describe('commands by hand', () => {
     expect(bench.body.locked).toBe(false);
   });
 
+  it('takes a Lock that the unit never heard for no departure', async () => {
+    const phone = await ownerAtOpenCar();
+    await stay(phone, -78, 5);
+    bench.car.hearsCommands.set(false);
+    phone.key.send(bench.vehicleId, 'lock');
+    await bench.wait(30);
+    expect(bench.body.locked).toBe(false);
+  });
+
   it('locks behind a phone that unlocked by hand before it had five readings', async () => {
     const phone = await bench.phoneAt(-72);
     await phone.key.send(bench.vehicleId, 'unlock');
