@@ -12,7 +12,6 @@ it('passes the app, its adapters, the protocol and libraries', () => {
     'platform/native/clock.ts',
     'protocol/unit/frames.ts',
     'node_modules/some-library/dev/index.js',
-    'node_modules/zod/v4/locales/en.js',
     'node_modules/@sentry/react-native/dist/js/replay/mobilereplay.js',
   ];
   expect(findLeaks(bundleOf(sources))).toEqual([]);
@@ -26,7 +25,6 @@ it.each([
   'node_modules/@fobless/unit/index.ts',
   'src/key/proximity.test.ts',
   '../elsewhere/src/App.tsx',
-  'node_modules/zod/v4/locales/fr.js',
   'node_modules/@reduxjs/toolkit/dist/cjs/redux-toolkit.production.min.cjs',
   'node_modules/@sentry/replay/build/npm/esm/index.js',
 ])('finds %s', source => {

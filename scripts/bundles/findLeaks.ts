@@ -7,7 +7,7 @@ const SHIPPED =
 const OWN_TEST = /^(?!node_modules\/).*\.test\.tsx?$/;
 /** What metro.config.js leaves out, and a library's next version may bring back. */
 const DEAD_WEIGHT =
-  /\/(zod\/.*locales\/(?!en\.)|@reduxjs\/toolkit\/.*\.cjs$|@sentry[^/]*\/(replay|feedback))/;
+  /\/(@reduxjs\/toolkit\/.*\.cjs$|@sentry[^/]*\/(replay|feedback))/;
 
 /** Names whatever a bundle holds that must not ship. */
 export function findLeaks({code, map}: Bundle): string[] {
