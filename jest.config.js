@@ -21,6 +21,8 @@ const onDatabase = {
 
 module.exports = {
   testTimeout: 60_000,
+  // The browser and server tests mostly wait, so this pays on two cores too.
+  maxWorkers: 3,
   projects: [
     {
       ...onNode,
