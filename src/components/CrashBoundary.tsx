@@ -1,7 +1,7 @@
 import {Component, type ReactNode} from 'react';
 import {Translation} from 'react-i18next';
 import type {CrashReporter} from '../services/CrashReporter';
-import {EmptyState} from './EmptyState';
+import {EmptyState} from './page/EmptyState';
 
 interface Props {
   crashes: CrashReporter;

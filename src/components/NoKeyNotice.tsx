@@ -14,10 +14,10 @@ export function NoKeyNotice({vehicle, body}: {vehicle: Vehicle; body: string}) {
   return (
     <Notice
       icon="key-remove"
-      title={t('phones.noKey.title')}
+      title={t('home.key.missing.title')}
       body={body}
       action={{
-        label: t('phones.noKey.action'),
+        label: t('home.key.missing.fix'),
         onPress: () => navigate('PairUnit', {serial: vehicle.unitSerial}),
       }}
     />

@@ -2,8 +2,8 @@ import {useTranslation} from 'react-i18next';
 import {usePermissions} from '../hooks/usePermissions';
 import type {PermissionName} from '../services/Permissions';
 import type {IconName} from './Icon';
-import {RowContent} from './RowContent';
-import {Section} from './Section';
+import {RowContent} from './rows/RowContent';
+import {Section} from './rows/Section';
 import {Text} from './Text';
 
 const ICONS: Record<PermissionName, IconName> = {

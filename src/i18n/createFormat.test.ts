@@ -103,6 +103,20 @@ test.each<[DistanceUnit, string[]]>([
   ]).toEqual(texts);
 });
 
+test('Spanish has its own days, numbers and word order', () => {
+  const format = createFormat({
+    t: createI18n('es').t,
+    locale: {...chicago, languageTags: ['es-ES']},
+    distanceUnit: 'km',
+  });
+  const now = at('2027-02-01T12:00Z');
+  expect(format.day(at('2027-01-07T02:30Z'), now)).toBe(
+    'Miércoles, 6 de enero',
+  );
+  expect(format.ago(now - 48 * HOUR, now)).toBe('hace 2 días');
+  expect(format.number(8.6, 1)).toBe('8,6');
+});
+
 test('a long list makes each Intl object once', () => {
   const made = jest.spyOn(Intl, 'DateTimeFormat');
   const format = formatIn();

@@ -50,13 +50,16 @@ export function dateFormats(
       return (day.slice(0, 4) === today.slice(0, 4) ? thisYear : otherYear)(at);
     };
   };
+  const longDay = dayNamer({weekday: 'long', month: 'long', day: 'numeric'});
   const shortDay = dayNamer({month: 'short', day: 'numeric'});
 
   return {
     time,
     exactTime: formatter({...clockFace, second: '2-digit'}),
     dayKey,
-    day: dayNamer({weekday: 'long', month: 'long', day: 'numeric'}),
+    /** A heading, so it starts with a capital also where weekdays have none. */
+    day: (at: number, now: number): string =>
+      longDay(at, now).replace(/^./, first => first.toUpperCase()),
     dateTime: (at: number, now: number): string =>
       t('format.dateTime', {day: shortDay(at, now), time: time(at)}),
   };

@@ -1,6 +1,12 @@
+import type {Language} from '@fobless/protocol';
 import en from './languages/en.json';
+import es from './languages/es.json';
 
-export const resources = {en: {translation: en}};
+/** English is the source, and gives the keys their types. The Spanish is machine-translated. */
+export const resources: Record<Language, {translation: typeof en}> = {
+  en: {translation: en},
+  es: {translation: es},
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

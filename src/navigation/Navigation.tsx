@@ -1,5 +1,5 @@
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
-import {useMemo} from 'react';
+import {useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {Logo} from '../components/Logo';
 import {useSession} from '../hooks/useSession';
@@ -9,6 +9,7 @@ import {useTheme} from '../theme';
 import {AuthStack} from './AuthStack';
 import {firstStack} from './entrances';
 import {SignedInStack} from './SignedInStack';
+import {UnsavedFormsContext} from './unsavedForms';
 import {useSignInLink} from './useSignInLink';
 
 export function Navigation() {
@@ -24,6 +25,7 @@ export function Navigation() {
 
 function Stacks() {
   useSignInLink();
+  const [unsavedForms] = useState(() => new Set<string>());
   const {user, fresh} = useSession();
   const {vehicles, loaded} = useVehicles();
   const first = firstStack({
@@ -48,8 +50,10 @@ function Stacks() {
       key={user?.id}
       theme={theme}
       initialState={user ? first : undefined}>
-      {user ? <SignedInStack /> : <AuthStack />}
-      {user && <Notices />}
+      <UnsavedFormsContext value={unsavedForms}>
+        {user ? <SignedInStack /> : <AuthStack />}
+        {user && <Notices />}
+      </UnsavedFormsContext>
     </NavigationContainer>
   );
 }

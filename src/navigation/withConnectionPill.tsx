@@ -1,9 +1,9 @@
 import type {NavigationState} from '@react-navigation/native';
 import type {PropsWithChildren} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ConnectionPill, type Trouble} from '../components/ConnectionPill';
 import {useConnection} from '../hooks/useConnection';
 import {useSession} from '../hooks/useSession';
+import {ConnectionPill, type Trouble} from './ConnectionPill';
 
 type Props = PropsWithChildren<{
   state: NavigationState;

@@ -13,9 +13,7 @@ import {Shell} from './Shell';
 interface Props {
   /** Whatever the car has not reported is drawn shut and dark. */
   state: Partial<StateFlags> | null;
-  /** Without one, the drawing is decorative. */
-  label?: string;
-  height?: number;
+  height: number;
 }
 
 type Look = Record<
@@ -42,14 +40,10 @@ const Drawing = memo(function CarDrawing(look: Look) {
   );
 });
 
-export function Car({state, label, height = 170}: Props) {
+/** Decorative: the words beside it give the state. */
+export function Car({state, height}: Props) {
   return (
-    <View
-      accessible={!!label}
-      role={label ? 'img' : undefined}
-      aria-label={label}
-      aria-hidden={!label}
-      style={[styles.frame, {height}]}>
+    <View aria-hidden style={[styles.frame, {height}]}>
       <Drawing
         lit={state?.locked === false || !!state?.ignitionOn}
         armed={!!state?.armed}

@@ -5,8 +5,8 @@ import {makeStyles, radius, space} from '../../theme';
 import {Button} from '../Button';
 import {IconDisc} from '../IconDisc';
 import {Notice} from '../Notice';
+import {Lead} from '../page/Lead';
 import {SlideIn} from '../SlideIn';
-import {Text} from '../Text';
 import type {Question} from './useConfirm';
 
 export function ConfirmCard({
@@ -38,15 +38,9 @@ export function ConfirmCard({
           {paddingVertical: space.lg + Math.max(top, bottom)},
         ]}>
         <SlideIn from={24} style={styles.card}>
-          <View style={styles.icon}>
+          <Lead title={title} body={body}>
             <IconDisc icon={icon} tone={tone} size={60} />
-          </View>
-          <Text center role="heading" aria-level={2} variant="title">
-            {title}
-          </Text>
-          <Text center tone="neutral">
-            {body}
-          </Text>
+          </Lead>
           {warning ? (
             <Notice tone="caution" icon="alert" title={warning} />
           ) : null}
@@ -83,16 +77,15 @@ const useStyles = makeStyles(({colors, shadow}) => ({
     width: '100%',
     maxWidth: 342,
     padding: space.xl - space.xs,
+    paddingTop: space.lg,
     borderRadius: radius.sheet,
     backgroundColor: colors.card,
     boxShadow: shadow,
   },
-  icon: {alignItems: 'center', paddingTop: space.xs},
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',
     gap: space.sm + 2,
-    marginTop: space.sm,
   },
   // Equal halves, or one above the other when a label needs more than half.
   button: {

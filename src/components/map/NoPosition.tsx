@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useCloudLink} from '../../hooks/useCarState';
-import {EmptyState} from '../EmptyState';
+import {EmptyState} from '../page/EmptyState';
 import {SkeletonList} from '../SkeletonList';
 
 /** Says why a car has no position to show. */

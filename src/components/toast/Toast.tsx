@@ -4,13 +4,14 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {makeStyles, space, type Tone} from '../../theme';
 import {Card} from '../Card';
 import type {IconName} from '../Icon';
-import {RowContent} from '../RowContent';
+import {RowContent} from '../rows/RowContent';
 import {SlideIn} from '../SlideIn';
 import {useAnnounce} from '../useAnnounce';
 import type {ToastMessage} from './useToast';
 
 interface Props extends ToastMessage {
   tone: Tone;
+  clearance: number;
   onDone(): void;
 }
 
@@ -20,7 +21,7 @@ const ICONS: Partial<Record<Tone, IconName>> = {
   danger: 'alert-circle',
 };
 
-export function Toast({text, detail, tone, icon, onDone}: Props) {
+export function Toast({text, detail, tone, icon, clearance, onDone}: Props) {
   const styles = useStyles();
   const {top} = useSafeAreaInsets();
   const words = [text, detail].filter(Boolean).join('\n');
@@ -36,8 +37,8 @@ export function Toast({text, detail, tone, icon, onDone}: Props) {
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}
-      style={[styles.place, {top}]}>
-      <SlideIn from={-top - 80}>
+      style={[styles.place, {top: top + clearance}]}>
+      <SlideIn from={clearance ? -space.sm : -top - 80}>
         <Card style={styles.card}>
           <RowContent
             title={text}

@@ -3,7 +3,11 @@ import {useServices} from '../../hooks/useServices';
 import type {HapticKind} from '../../services/Haptics';
 import type {Tone} from '../../theme';
 import {Toast} from './Toast';
-import {ToastContext, type ToastMessage} from './useToast';
+import {
+  ToastClearanceContext,
+  ToastContext,
+  type ToastMessage,
+} from './useToast';
 
 const HAPTICS: Partial<Record<Tone, HapticKind>> = {
   good: 'success',
@@ -15,6 +19,7 @@ export function ToastProvider({children}: {children: ReactNode}) {
   const {haptics} = useServices();
   const [shown, setShown] = useState<ToastMessage & {id: number; tone: Tone}>();
 
+  const [clearance, setClearance] = useState(0);
   const show = useCallback(
     ({tone = 'good', ...message}: ToastMessage) => {
       haptics.play(HAPTICS[tone] ?? 'tap');
@@ -26,8 +31,12 @@ export function ToastProvider({children}: {children: ReactNode}) {
 
   return (
     <ToastContext value={show}>
-      {children}
-      {shown && <Toast key={shown.id} {...shown} onDone={hide} />}
+      <ToastClearanceContext value={setClearance}>
+        {children}
+      </ToastClearanceContext>
+      {shown && (
+        <Toast key={shown.id} {...shown} clearance={clearance} onDone={hide} />
+      )}
     </ToastContext>
   );
 }

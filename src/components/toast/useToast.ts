@@ -15,5 +15,10 @@ export const ToastContext = createContext<(message: ToastMessage) => void>(
   },
 );
 
+/** Takes the height of a banner at the top of the screen, which toasts then keep below. */
+export const ToastClearanceContext = createContext<(height: number) => void>(
+  () => {},
+);
+
 /** Shows a result for a few seconds, in place of any earlier one. */
 export const useToast = () => useContext(ToastContext);

@@ -4,9 +4,9 @@ import type {Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TextInput} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
-import {FormField} from '../FormField';
-import {SliderRow} from '../SliderRow';
-import {SwitchRow} from '../SwitchRow';
+import {FormField} from '../form/FormField';
+import {SliderRow} from '../rows/SliderRow';
+import {SwitchRow} from '../rows/SwitchRow';
 import type {PhoneFieldName} from './vehicleFields';
 
 const SPEED_STEP = 5;
@@ -87,7 +87,7 @@ export function SpeedLimitRow() {
   );
 }
 
-export function PassiveEntryRow() {
+export function PassiveEntryRow({disabled}: {disabled?: boolean}) {
   const {t} = useTranslation();
   const [{value}, , {setValue}] = useField<boolean>('proximityEnabled');
   return (
@@ -96,6 +96,7 @@ export function PassiveEntryRow() {
       title={t('fields.passiveEntry.label')}
       detail={t('fields.passiveEntry.hint')}
       value={value}
+      disabled={disabled}
       onChange={on => setValue(on, false)}
     />
   );

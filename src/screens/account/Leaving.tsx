@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/confirm/useConfirm';
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
+import {Row} from '../../components/rows/Row';
+import {Section} from '../../components/rows/Section';
 import {useOutcomeToast} from '../../hooks/useOutcomeToast';
 import {useAppSelector} from '../../hooks/useStore';
 import {
@@ -17,7 +17,7 @@ const useAnyCar = (test: (car: Car) => unknown) =>
 export function Leaving() {
   const {t} = useTranslation();
   const confirm = useConfirm();
-  const tell = useOutcomeToast();
+  const showOutcome = useOutcomeToast();
   const holdsKey = useAnyCar(({key}) => key !== 'missing');
   const anyImmobilized = useAnyCar(
     ({state}) => state?.immobilized || state?.immobilizePending,
@@ -35,7 +35,7 @@ export function Leaving() {
       confirmLabel: t('account.signOut.label'),
     });
     if (confirmed) {
-      await tell(signOut(), {failed: t('account.signOut.failed')});
+      await showOutcome(signOut(), {failed: t('account.signOut.failed')});
     }
   }
 
@@ -49,7 +49,7 @@ export function Leaving() {
       confirmLabel: t('account.delete.confirm'),
     });
     if (confirmed) {
-      await tell(deleteAccount(), {
+      await showOutcome(deleteAccount(), {
         done: t('account.delete.done'),
         failed: t('account.delete.failed'),
       });

@@ -3,18 +3,18 @@ import {useNavigation} from '@react-navigation/native';
 import {FormikProvider, useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {FormField} from '../../components/FormField';
+import {FormField} from '../../components/form/FormField';
 import {Notice} from '../../components/Notice';
-import {Screen} from '../../components/Screen';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
+import {Screen} from '../../components/page/Screen';
 import {useOutcomeToast} from '../../hooks/useOutcomeToast';
 import {useSession} from '../../hooks/useSession';
+import {useDiscardGuard} from '../../navigation/useDiscardGuard';
 import {useSetPasswordMutation} from '../../store/api/accountApi';
 
 export function PasswordScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const tell = useOutcomeToast();
+  const showOutcome = useOutcomeToast();
   const {user} = useSession();
   const [setPassword] = useSetPasswordMutation();
 
@@ -28,7 +28,7 @@ export function PasswordScreen() {
       );
     },
     async onSubmit(values) {
-      const saved = await tell(setPassword(values), {
+      const saved = await showOutcome(setPassword(values), {
         done: t('account.password.saved'),
         failed: t('account.password.failed'),
       });

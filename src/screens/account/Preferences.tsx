@@ -2,8 +2,8 @@ import {distanceUnitSchema, type DistanceUnit} from '@fobless/protocol';
 import type {ComponentProps} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {RowContent, type RowLabels} from '../../components/RowContent';
-import {Section} from '../../components/Section';
+import {RowContent, type RowLabels} from '../../components/rows/RowContent';
+import {Section} from '../../components/rows/Section';
 import {Segmented} from '../../components/Segmented';
 import {useAppearance} from '../../hooks/useAppearance';
 import {useDistanceUnit} from '../../hooks/useLocale';
@@ -36,14 +36,14 @@ function ChoiceRow<Value extends string>({
 
 export function Preferences() {
   const {t} = useTranslation();
-  const tell = useOutcomeToast();
+  const showOutcome = useOutcomeToast();
   const {appearance, setAppearance} = useAppearance();
   const savedUnit = useDistanceUnit();
   const [save, {isLoading, originalArgs}] = useSavePreferencesMutation();
   const unit = (isLoading && originalArgs?.distanceUnit) || savedUnit;
   const chooseUnit = (distanceUnit: DistanceUnit) =>
     distanceUnit !== unit &&
-    tell(save({distanceUnit}), {failed: t('account.units.failed')});
+    showOutcome(save({distanceUnit}), {failed: t('account.units.failed')});
 
   return (
     <Section title={t('account.preferences')}>

@@ -1,12 +1,13 @@
-import {useEffect} from 'react';
+import {useContext, useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Card} from '../../components/Card';
 import {EVENT_LOOKS} from '../../components/eventLooks';
 import {IconButton} from '../../components/IconButton';
-import {RowContent} from '../../components/RowContent';
+import {RowContent} from '../../components/rows/RowContent';
 import {SlideIn} from '../../components/SlideIn';
+import {ToastClearanceContext} from '../../components/toast/useToast';
 import {Touchable} from '../../components/Touchable';
 import {useAnnounce} from '../../components/useAnnounce';
 import {useServices} from '../../hooks/useServices';
@@ -21,7 +22,7 @@ const TAB_LOOKS = {
   Alerts: {icon: 'bell', tone: 'accent'},
 } as const;
 
-/** An urgent one stays until it is answered, and no toast replaces it. */
+/** An urgent one stays until it is answered, and no toast covers it. */
 export function Banner({notice, onOpen}: {notice: Notice; onOpen(): void}) {
   const {t} = useTranslation();
   const styles = useStyles();
@@ -41,16 +42,20 @@ export function Banner({notice, onOpen}: {notice: Notice; onOpen(): void}) {
       : clock.after(STAY_MS, () => dispatch(noticeDismissed(notice.id)));
   }, [clock, dispatch, haptics, notice]);
 
+  const keepClear = useContext(ToastClearanceContext);
+  useEffect(() => () => keepClear(0), [keepClear]);
+
   return (
-    <View role="alert" testID="alert-banner" style={[styles.place, {top}]}>
+    <View
+      role="alert"
+      testID="alert-banner"
+      onLayout={({nativeEvent: {layout}}) =>
+        keepClear(layout.height + space.sm)
+      }
+      style={[styles.place, {top}]}>
       <SlideIn from={-top - 80}>
         <Card style={[styles.card, urgent && styles.urgent]}>
-          <Touchable
-            style={styles.content}
-            onPress={() => {
-              dispatch(noticeDismissed(id));
-              onOpen();
-            }}>
+          <Touchable style={styles.content} onPress={onOpen}>
             <RowContent {...look} title={title} detail={body} />
           </Touchable>
           <IconButton

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {IconDisc} from '../../components/IconDisc';
-import {Lead} from '../../components/Lead';
+import {Lead} from '../../components/page/Lead';
 import {useAnnounce} from '../../components/useAnnounce';
 import {CountdownRing} from './CountdownRing';
 import type {Attempt} from './useCalibration';

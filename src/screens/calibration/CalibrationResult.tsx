@@ -3,8 +3,8 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/confirm/useConfirm';
 import {Notice} from '../../components/Notice';
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
+import {Row} from '../../components/rows/Row';
+import {Section} from '../../components/rows/Section';
 import {useToast} from '../../components/toast/useToast';
 import {useThresholds} from '../../hooks/useThresholds';
 import {thresholdLabels} from './signalWords';
@@ -52,10 +52,10 @@ export function CalibrationResult({vehicle, onUndone}: Props) {
         <Notice
           tone="caution"
           icon="walk"
-          title={t('calibration.passiveOff')}
+          title={t('home.key.passive_off.title')}
           body={t('calibration.passiveOffBody')}
           action={{
-            label: t('calibration.passiveOffAction'),
+            label: t('home.key.passive_off.fix'),
             onPress: openSettings,
           }}
         />

@@ -24,7 +24,7 @@ export function NoLinkNotice({vehicle}: {vehicle: Vehicle}) {
         tone="caution"
         icon="bluetooth-off"
         action={{
-          label: t('calibration.allow'),
+          label: t('home.key.permission.fix'),
           onPress: () => allow('bluetooth'),
         }}
       />

@@ -1,6 +1,6 @@
 import type {Thresholds} from '@fobless/protocol';
 import type {TFunction} from 'i18next';
-import type {RowLabels} from '../../components/RowContent';
+import type {RowLabels} from '../../components/rows/RowContent';
 
 export const signalText = (t: TFunction, rssi: number): string =>
   t('calibration.dbm', {value: Math.abs(Math.round(rssi))});

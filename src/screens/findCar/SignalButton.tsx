@@ -10,7 +10,7 @@ export function SignalButton({vehicleId}: {vehicleId: string}) {
     <>
       <Button
         icon="bullhorn-outline"
-        label={t('findCar.signal')}
+        label={t('commands.locate.name')}
         pending={pending}
         disabled={blocked !== null}
         onPress={send}

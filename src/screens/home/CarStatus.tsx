@@ -1,8 +1,8 @@
-import {STATE_FLAGS, type VehicleState} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Car} from '../../components/car/Car';
+import {flagsOf} from '../../components/car/flagsOf';
 import {Text} from '../../components/Text';
 import {useCarState} from '../../hooks/useCarState';
 import {useVehicle} from '../../hooks/useVehicle';
@@ -14,9 +14,6 @@ import {StatusLine} from './StatusLine';
 const AROUND_CAR = 548;
 const DRAWN_FOR = 812;
 const CAR_HEIGHT = {min: 84, scrolling: 120, max: 200};
-
-const flagsOf = (state: VehicleState | null) =>
-  state && Object.fromEntries(STATE_FLAGS.map(flag => [flag, state[flag]]));
 
 /** `spare` is further height to leave, for notices. */
 export function CarStatus({spare}: {spare: number}) {

@@ -69,8 +69,8 @@ export function CommandGrid() {
       />
       <Tile
         icon="map-marker-radius-outline"
-        name={t('home.findCar.name')}
-        detail={t('home.findCar.detail')}
+        name={t('findCar.title')}
+        detail={t('findCar.detail')}
         onPress={() => navigation.navigate('FindCar')}
       />
       <SosTile />

@@ -3,9 +3,8 @@ import type {StackNavigationProp} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
-import {MapCard} from '../../components/map/MapCard';
 import {Notice} from '../../components/Notice';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../components/page/Screen';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useVehicle} from '../../hooks/useVehicle';
 import type {StackRoutes} from '../../navigation/routes';
@@ -14,6 +13,7 @@ import {space} from '../../theme';
 import {CarStatus} from './CarStatus';
 import {CommandGrid} from './CommandGrid';
 import {LockControl} from './LockControl';
+import {MapCard} from './MapCard';
 import {RecentActivity} from './RecentActivity';
 import {StatCards} from './StatCards';
 import {useHomeNotices} from './useHomeNotices';
@@ -38,7 +38,7 @@ export function HomeScreen() {
       actions={
         <IconButton
           icon="car-multiple"
-          label={t('home.vehicles')}
+          label={t('vehicles.title')}
           onPress={() => navigation.popTo('Vehicles')}
         />
       }

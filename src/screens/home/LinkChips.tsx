@@ -1,7 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Chip} from '../../components/Chip';
-import {useCarLink, useCloudLink, useKeyStatus} from '../../hooks/useCarState';
+import {CloudChip} from '../../components/CloudChip';
+import {useCarLink, useKeyStatus} from '../../hooks/useCarState';
 import {useBluetoothOn, usePermissions} from '../../hooks/usePermissions';
 import {useVehicle} from '../../hooks/useVehicle';
 import {space} from '../../theme';
@@ -13,18 +14,9 @@ const BLUETOOTH = {
   unused: {icon: 'bluetooth-off', tone: 'neutral'},
 } as const;
 
-const CLOUD = {
-  online: {icon: 'cloud-check', tone: 'good'},
-  connecting: {icon: 'cloud-sync', tone: 'neutral'},
-  car_offline: {icon: 'cloud-alert', tone: 'caution'},
-  no_connection: {icon: 'cloud-off-outline', tone: 'caution'},
-  session_expired: {icon: 'cloud-lock', tone: 'caution'},
-} as const;
-
 export function LinkChips() {
   const {t} = useTranslation();
   const {id} = useVehicle();
-  const cloud = useCloudLink(id);
   const link = useCarLink(id);
   const hasKey = useKeyStatus(id) !== 'missing';
   const allowed = usePermissions().statuses.bluetooth === 'granted';
@@ -32,8 +24,8 @@ export function LinkChips() {
   // A phone that is not listening cannot say that the car is out of range.
   const bluetooth = hasKey && allowed && switchedOn ? link : 'unused';
 
-  const bluetoothText = t(`home.bluetooth.${bluetooth}`);
-  const cloudText = t(`home.cloud.${cloud}`);
+  const state = t(`bluetooth.${bluetooth}`);
+
   return (
     <View style={styles.chips}>
       <Chip
@@ -41,17 +33,10 @@ export function LinkChips() {
         accessible
         role="group"
         testID="bluetooth-link"
-        aria-label={t('home.bluetooth.label', {state: bluetoothText})}
-        label={bluetoothText}
+        aria-label={t('bluetooth.label', {state})}
+        label={state}
       />
-      <Chip
-        {...CLOUD[cloud]}
-        accessible
-        role="group"
-        testID="cloud-link"
-        aria-label={t('home.cloud.label', {state: cloudText})}
-        label={cloudText}
-      />
+      <CloudChip vehicleId={id} testID="cloud-link" />
     </View>
   );
 }

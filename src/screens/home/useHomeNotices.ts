@@ -1,14 +1,13 @@
-import {inServiceMode} from '@fobless/protocol';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useCarState, useWaitingForCar} from '../../hooks/useCarState';
-import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {usePermissions} from '../../hooks/usePermissions';
 import {useAppDispatch, useAppSelector} from '../../hooks/useStore';
 import {useVehicle} from '../../hooks/useVehicle';
 import {selectKeyReadiness} from '../../store/cars/keyReadiness';
 import {calibrationDeclined} from '../../store/vehicles/vehiclesSlice';
+import {useServiceEnd} from '../serviceMode/useServiceEnd';
 import {useKeyNotice, type HomeNotice} from './useKeyNotice';
 
 type Candidates = (HomeNotice | false | null)[];
@@ -16,7 +15,6 @@ type Candidates = (HomeNotice | false | null)[];
 /** What Home has to tell besides the car's state. One at most leads, so that the commands stay in view. */
 export function useHomeNotices() {
   const {t} = useTranslation();
-  const format = useFormat();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const permissions = usePermissions();
@@ -27,6 +25,7 @@ export function useHomeNotices() {
   const readiness = useAppSelector(state =>
     selectKeyReadiness(state, vehicle, now),
   );
+  const serviceEnd = useServiceEnd(vehicle);
   const keyNotice = useKeyNotice(readiness);
   const expired = useAppSelector(state => state.session.expired);
   const sosWaiting = useAppSelector(state =>
@@ -42,13 +41,11 @@ export function useHomeNotices() {
   const byChoice = readiness === 'passive_off';
   const pressing: Candidates = [
     !byChoice && keyNotice,
-    inServiceMode(vehicle, now) && {
+    serviceEnd !== null && {
       tone: 'caution',
       icon: 'wrench',
       title: t('home.service.title'),
-      body: t('home.service.body', {
-        when: format.dateTime(vehicle.serviceUntil ?? now, now),
-      }),
+      body: t('home.service.body', {when: serviceEnd}),
       action: {
         label: t('home.service.fix'),
         onPress: () => navigation.navigate('ServiceMode'),
@@ -74,9 +71,9 @@ export function useHomeNotices() {
     },
     waiting && {
       tone: 'neutral',
-      icon: 'timer-sand',
-      title: t('home.waiting.title'),
-      body: t('home.waiting.body'),
+      icon: 'car-clock',
+      title: t('waiting.title'),
+      body: t('waiting.body'),
     },
     byChoice && keyNotice,
     uncalibrated &&

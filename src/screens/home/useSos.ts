@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {useToast} from '../../components/toast/useToast';
+import {phoneText} from '../../components/vehicleForm/phoneNumber';
 import {useAppDispatch} from '../../hooks/useStore';
 import {useVehicle} from '../../hooks/useVehicle';
 import {raiseSos} from '../../store/sos/raiseSos';
@@ -22,14 +23,14 @@ export function useSos(): () => Promise<void> {
       toast({
         tone: 'caution',
         icon: 'phone',
-        text: t('home.sos.dialing', {phone}),
+        text: t('home.sos.dialing', {phone: phoneText(phone)}),
         detail: t('home.sos.dialingDetail'),
       });
     } else {
       toast({
         tone: 'danger',
         text: t('home.sos.noDialer'),
-        detail: t('home.sos.noDialerDetail', {phone}),
+        detail: t('home.sos.noDialerDetail', {phone: phoneText(phone)}),
       });
     }
   };

@@ -1,7 +1,7 @@
 import {distanceM, type LatLon} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {Chip} from '../../components/Chip';
+import {CloudChip} from '../../components/CloudChip';
 import {Figures} from '../../components/map/Figures';
 import {NoStreets} from '../../components/map/NoStreets';
 import {
@@ -10,9 +10,10 @@ import {
   type CarPosition,
 } from '../../components/map/position';
 import {PositionBadge} from '../../components/map/PositionBadge';
+import {StillUpdating} from '../../components/map/StillUpdating';
 import {useFreshness} from '../../components/map/useFreshness';
 import {Text} from '../../components/Text';
-import {useCarState, useCloudLink} from '../../hooks/useCarState';
+import {useCarState} from '../../hooks/useCarState';
 import {useFormat} from '../../hooks/useFormat';
 import {useVehicle} from '../../hooks/useVehicle';
 import {space} from '../../theme';
@@ -27,7 +28,6 @@ export function LiveSummary({car, phone, tiles}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {id, nickname} = useVehicle();
-  const link = useCloudLink(id);
   const heading = useCarState(id, headingOf);
   const {current} = useFreshness(id, car);
   return (
@@ -38,14 +38,14 @@ export function LiveSummary({car, phone, tiles}: Props) {
         </Text>
         <View style={styles.chips}>
           <PositionBadge vehicleId={id} position={car} tiles={tiles} />
-          <Chip
-            icon={
-              link === 'online' ? 'cloud-check-outline' : 'cloud-off-outline'
-            }
-            label={t(`map.link.${link}`)}
-          />
+          <CloudChip vehicleId={id} />
         </View>
-        {!tiles && <NoStreets at={car} />}
+        {!tiles && (
+          <>
+            <NoStreets at={car} />
+            <StillUpdating vehicleId={id} position={car} />
+          </>
+        )}
       </View>
       <Figures
         items={[

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {NoPosition} from '../../components/map/NoPosition';
-import {Screen} from '../../components/Screen';
+import {Screen} from '../../components/page/Screen';
 import {useCarState} from '../../hooks/useCarState';
 import {useVehicle} from '../../hooks/useVehicle';
 import {LiveMap} from './LiveMap';

@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/confirm/useConfirm';
+import {useLocationRequest} from '../../components/map/useLocationRequest';
 import {useToast} from '../../components/toast/useToast';
-import {usePermissions} from '../../hooks/usePermissions';
 import type {PhoneWhereabouts} from '../../hooks/usePhonePosition';
 
 /** Gives a check that the phone can be shown. It explains the permission before the system asks. */
@@ -9,7 +9,7 @@ export function useLocationConsent(status: PhoneWhereabouts['status']) {
   const {t} = useTranslation();
   const confirm = useConfirm();
   const toast = useToast();
-  const {statuses, allow} = usePermissions();
+  const {action, ...request} = useLocationRequest();
 
   return async (): Promise<boolean> => {
     if (status === 'failed') {
@@ -23,16 +23,13 @@ export function useLocationConsent(status: PhoneWhereabouts['status']) {
     if (status !== 'no_permission') {
       return true;
     }
-    const blocked = statuses.location === 'blocked';
     const agreed = await confirm({
-      icon: 'map-marker-account-outline',
-      title: t('map.phone.askTitle'),
-      body: t('map.phone.askBody'),
-      confirmLabel: t(blocked ? 'common.openSettings' : 'common.continue'),
+      ...request,
+      confirmLabel: action.label,
       cancelLabel: t('common.notNow'),
     });
     if (agreed) {
-      await allow('location');
+      await action.onPress();
     }
     return agreed;
   };

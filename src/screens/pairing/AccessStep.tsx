@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {Lead} from '../../components/Lead';
+import {Lead} from '../../components/page/Lead';
+import {Scene} from '../../components/page/Scene';
+import {Screen} from '../../components/page/Screen';
 import {PermissionList} from '../../components/PermissionList';
-import {Scene} from '../../components/Scene';
-import {Screen} from '../../components/Screen';
 import {useAskInTurn} from '../../hooks/useAskInTurn';
 import {usePermissions} from '../../hooks/usePermissions';
 

@@ -1,7 +1,7 @@
 import type {Vehicle} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
-import {CodeForm} from '../../components/CodeForm';
-import {Lead} from '../../components/Lead';
+import {CodeForm} from '../../components/form/CodeForm';
+import {Lead} from '../../components/page/Lead';
 import {usePairMutation} from '../../store/api/vehicleApi';
 import {UnitLabel} from './UnitLabel';
 

@@ -2,9 +2,9 @@ import type {Vehicle} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {IconDisc} from '../../components/IconDisc';
-import {Lead} from '../../components/Lead';
+import {Lead} from '../../components/page/Lead';
+import {Screen} from '../../components/page/Screen';
 import {PermissionList} from '../../components/PermissionList';
-import {Screen} from '../../components/Screen';
 import {POCKET_PERMISSIONS, useAskInTurn} from '../../hooks/useAskInTurn';
 
 interface Props {

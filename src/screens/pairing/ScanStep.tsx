@@ -1,13 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
-import {Lead} from '../../components/Lead';
 import {Notice} from '../../components/Notice';
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
-import {SignalBars, strengthOf} from '../../components/SignalBars';
+import {EmptyState} from '../../components/page/EmptyState';
+import {Lead} from '../../components/page/Lead';
+import {Row} from '../../components/rows/Row';
+import {Section} from '../../components/rows/Section';
 import {SkeletonList} from '../../components/SkeletonList';
 import {useVehicles} from '../../hooks/useVehicles';
 import {Radar} from './Radar';
+import {SignalBars, strengthOf} from './SignalBars';
 import {useScan} from './useScan';
 
 export function ScanStep({onChoose}: {onChoose(serial: string): void}) {

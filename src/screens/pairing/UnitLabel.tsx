@@ -1,6 +1,6 @@
 import {View} from 'react-native';
+import {CODE_LENGTH} from '../../components/form/typedCode';
 import {Text} from '../../components/Text';
-import {CODE_LENGTH} from '../../components/typedCode';
 import {lightTheme, makeStyles, radius, space} from '../../theme';
 
 /** The unit as the owner finds it, with the place of the code marked on its label. */

@@ -1,7 +1,7 @@
 import {MAX_KEYS_PER_VEHICLE, type KeyHolder} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
-import {Row} from '../../components/Row';
-import {Section} from '../../components/Section';
+import {Row} from '../../components/rows/Row';
+import {Section} from '../../components/rows/Section';
 import {useCarState} from '../../hooks/useCarState';
 import {HolderRow} from './HolderRow';
 
@@ -48,7 +48,7 @@ export function HolderList({vehicleId, holders}: Props) {
               icon="car-clock"
               tone="caution"
               title={name}
-              detail={t('settings.waiting')}
+              detail={t('waiting.title')}
             />
           ))}
         </Section>

@@ -2,7 +2,7 @@ import type {KeyHolder} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {useConfirm} from '../../components/confirm/useConfirm';
 import {IconButton} from '../../components/IconButton';
-import {Row} from '../../components/Row';
+import {Row} from '../../components/rows/Row';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {useOutcomeToast} from '../../hooks/useOutcomeToast';
@@ -18,7 +18,7 @@ export function HolderRow({holder, isLast}: Props) {
   const {name, phoneId, platform, isThisPhone, lastUsedAt, pairedAt} = holder;
   const {t} = useTranslation();
   const confirm = useConfirm();
-  const tell = useOutcomeToast();
+  const showOutcome = useOutcomeToast();
   const ago = useFormat().ago(lastUsedAt ?? pairedAt, useNow(30_000));
   const [removePhone, {isLoading}] = useRemovePhoneMutation();
 
@@ -32,7 +32,7 @@ export function HolderRow({holder, isLast}: Props) {
       confirmLabel: t('common.remove'),
     });
     if (confirmed) {
-      await tell(removePhone({phoneId}), {
+      await showOutcome(removePhone({phoneId}), {
         done: t('phones.removed', {name}),
         failed: t('phones.notRemoved', {name}),
       });

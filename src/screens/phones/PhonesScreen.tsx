@@ -1,9 +1,9 @@
 import {useTranslation} from 'react-i18next';
-import {LoadFailure} from '../../components/LoadFailure';
 import {NoKeyNotice, useLacksKey} from '../../components/NoKeyNotice';
 import {Notice} from '../../components/Notice';
 import {OfflineNotice} from '../../components/OfflineNotice';
-import {Screen} from '../../components/Screen';
+import {LoadFailure} from '../../components/page/LoadFailure';
+import {Screen} from '../../components/page/Screen';
 import {SkeletonList} from '../../components/SkeletonList';
 import {useConnection} from '../../hooks/useConnection';
 import {useVehicle} from '../../hooks/useVehicle';
@@ -57,7 +57,7 @@ export function PhonesScreen() {
       subtitle={vehicle.nickname}
       onRefresh={async () => refetch()}>
       {lacksKey && (
-        <NoKeyNotice vehicle={vehicle} body={t('phones.noKey.body')} />
+        <NoKeyNotice vehicle={vehicle} body={t('phones.needsKey')} />
       )}
       {list()}
     </Screen>

@@ -1,6 +1,6 @@
 import {MAX_SERVICE_MINUTES} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
-import {SliderRow} from '../../components/SliderRow';
+import {SliderRow} from '../../components/rows/SliderRow';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 

@@ -2,13 +2,13 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {IconDisc} from '../../components/IconDisc';
-import {Lead} from '../../components/Lead';
 import {NoKeyNotice, useLacksKey} from '../../components/NoKeyNotice';
 import {Notice} from '../../components/Notice';
 import {OfflineNotice} from '../../components/OfflineNotice';
-import {Row} from '../../components/Row';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
+import {Lead} from '../../components/page/Lead';
+import {Screen} from '../../components/page/Screen';
+import {Row} from '../../components/rows/Row';
+import {Section} from '../../components/rows/Section';
 import {useWaitingForCar} from '../../hooks/useCarState';
 import {useScrollReset} from '../../hooks/useScrollReset';
 import {useVehicle} from '../../hooks/useVehicle';
@@ -54,8 +54,8 @@ export function ServiceModeScreen() {
         <Notice
           tone="caution"
           icon="car-clock"
-          title={t('settings.waiting')}
-          body={t('settings.waitingBody')}
+          title={t('waiting.title')}
+          body={t('waiting.body')}
         />
       )}
       {endsAt ? (

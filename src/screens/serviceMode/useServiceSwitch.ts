@@ -7,18 +7,18 @@ import {
 
 export function useServiceSwitch(vehicleId: string) {
   const {t} = useTranslation();
-  const tell = useOutcomeToast();
+  const showOutcome = useOutcomeToast();
   const [start, starting] = useStartServiceModeMutation();
   const [end, ending] = useEndServiceModeMutation();
   return {
     pending: starting.isLoading || ending.isLoading,
     start: (minutes: number) =>
-      tell(start({vehicleId, minutes}), {
+      showOutcome(start({vehicleId, minutes}), {
         done: t('serviceMode.started'),
         failed: t('serviceMode.notStarted'),
       }),
     end: () =>
-      tell(end({vehicleId}), {
+      showOutcome(end({vehicleId}), {
         done: t('serviceMode.ended'),
         failed: t('serviceMode.notEnded'),
       }),

@@ -7,7 +7,7 @@ import {
 import {useFormikContext} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {SliderRow} from '../../components/SliderRow';
+import {SliderRow} from '../../components/rows/SliderRow';
 import {Text} from '../../components/Text';
 import {useThresholds} from '../../hooks/useThresholds';
 import {useVehicle} from '../../hooks/useVehicle';
@@ -28,8 +28,13 @@ function wordFor(offsetDb: number, calibrated: boolean) {
   return offsetDb > 0 ? 'nearer' : 'farther';
 }
 
+interface Props {
+  name: keyof Thresholds;
+  disabled: boolean;
+}
+
 /** The track runs from near to far, which is from a strong signal to a weak one. */
-export function DistanceRow({name}: {name: keyof Thresholds}) {
+export function DistanceRow({name, disabled}: Props) {
   const {t} = useTranslation();
   const {values, setValues} = useFormikContext<SettingsValues>();
   const {thresholds, calibrated} = useThresholds(useVehicle());
@@ -49,7 +54,7 @@ export function DistanceRow({name}: {name: keyof Thresholds}) {
       min={-range.max}
       max={-range.min}
       ends={[t('settings.distance.nearer'), t('settings.distance.farther')]}
-      disabled={!values.proximityEnabled}
+      disabled={disabled}
       onChange={far =>
         setValues(now => ({...now, ...moveThreshold(now, name, -far)}), false)
       }>

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
 import {Icon} from '../../components/Icon';
-import {Row} from '../../components/Row';
+import {Row} from '../../components/rows/Row';
 import {useSignal} from '../../hooks/useSignal';
 import {useVehicle} from '../../hooks/useVehicle';
 import {space, TARGET} from '../../theme';

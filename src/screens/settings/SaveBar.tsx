@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
-import {FieldError} from '../../components/FieldError';
+import {FieldError} from '../../components/form/FieldError';
 import {errorText} from '../../i18n/errorText';
 import {space} from '../../theme';
 

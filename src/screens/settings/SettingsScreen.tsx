@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Notice} from '../../components/Notice';
 import {OfflineNotice} from '../../components/OfflineNotice';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
+import {Screen} from '../../components/page/Screen';
+import {Section} from '../../components/rows/Section';
 import {
   NicknameField,
   PhoneField,

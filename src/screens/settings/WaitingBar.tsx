@@ -15,13 +15,13 @@ export function WaitingBar() {
       <IconDisc icon="car-clock" tone="caution" />
       <View style={styles.texts}>
         <Text variant="strong" maxFontSizeMultiplier={MOST_GROWTH}>
-          {t('settings.waiting')}
+          {t('waiting.title')}
         </Text>
         <Text
           variant="caption"
           tone="neutral"
           maxFontSizeMultiplier={MOST_GROWTH}>
-          {t('settings.waitingBody')}
+          {t('waiting.body')}
         </Text>
       </View>
     </View>

@@ -5,8 +5,11 @@ import {
   type NavigationState,
 } from '@react-navigation/native';
 import {useEffect, useEffectEvent, useState} from 'react';
-import {useDiscardGuard, useDiscardQuestion} from '../../hooks/useDiscardGuard';
 import type {TabRoutes} from '../../navigation/routes';
+import {
+  useDiscardGuard,
+  useDiscardQuestion,
+} from '../../navigation/useDiscardGuard';
 
 const shownIn = ({routes, index}: NavigationState) => routes[index]?.name;
 

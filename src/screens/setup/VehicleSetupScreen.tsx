@@ -1,11 +1,11 @@
 import {FormikProvider} from 'formik';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
-import {FieldError} from '../../components/FieldError';
+import {FieldError} from '../../components/form/FieldError';
 import {Notice} from '../../components/Notice';
+import {Screen} from '../../components/page/Screen';
 import {PermissionList} from '../../components/PermissionList';
-import {Screen} from '../../components/Screen';
-import {Section} from '../../components/Section';
+import {Section} from '../../components/rows/Section';
 import {
   NicknameField,
   PassiveEntryRow,

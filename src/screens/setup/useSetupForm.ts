@@ -7,11 +7,11 @@ import {
   type VehicleFields,
 } from '../../components/vehicleForm/vehicleFields';
 import {POCKET_PERMISSIONS, useAskInTurn} from '../../hooks/useAskInTurn';
-import {useDiscardGuard} from '../../hooks/useDiscardGuard';
 import {useLocale} from '../../hooks/useLocale';
 import {useVehicle} from '../../hooks/useVehicle';
 import {errorText} from '../../i18n/errorText';
 import {vehicleStack} from '../../navigation/entrances';
+import {useDiscardGuard} from '../../navigation/useDiscardGuard';
 import {useSaveSettingsMutation} from '../../store/api/vehicleApi';
 
 export function useSetupForm() {

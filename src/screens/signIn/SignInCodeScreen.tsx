@@ -1,10 +1,10 @@
 import type {StackScreenProps} from '@react-navigation/stack';
 import {useReducer} from 'react';
 import {useTranslation} from 'react-i18next';
-import {CodeForm} from '../../components/CodeForm';
+import {CodeForm} from '../../components/form/CodeForm';
 import {IconDisc} from '../../components/IconDisc';
-import {Lead} from '../../components/Lead';
-import {Screen} from '../../components/Screen';
+import {Lead} from '../../components/page/Lead';
+import {Screen} from '../../components/page/Screen';
 import type {SignInRoutes} from '../../navigation/routes';
 import {useSignInWithCodeMutation} from '../../store/api/sessionApi';
 import {ResendButton} from './ResendButton';

@@ -1,9 +1,9 @@
 import type {StackScreenProps} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
-import {EmptyState} from '../../components/EmptyState';
-import {LoadFailure} from '../../components/LoadFailure';
-import {Screen} from '../../components/Screen';
+import {EmptyState} from '../../components/page/EmptyState';
+import {LoadFailure} from '../../components/page/LoadFailure';
+import {Screen} from '../../components/page/Screen';
 import {SkeletonList} from '../../components/SkeletonList';
 import {useVehicle} from '../../hooks/useVehicle';
 import type {StackRoutes} from '../../navigation/routes';

@@ -22,19 +22,23 @@ export function VehicleChips({vehicle}: {vehicle: Vehicle}) {
   return (
     <View style={styles.chips}>
       {connected && (
-        <Chip tone="good" icon="bluetooth" label={t('vehicles.connected')} />
+        <Chip tone="good" icon="bluetooth" label={t('bluetooth.connected')} />
       )}
       {online && !connected && (
         <Chip
           tone="good"
           icon="cloud-check-outline"
-          label={t('vehicles.online')}
+          label={t('cloud.online')}
         />
       )}
       {!online && !connected && <LastHeard vehicleId={id} />}
       {plate ? <Chip icon="card-text-outline" label={plate} /> : null}
       {key === 'missing' && (
-        <Chip tone="caution" icon="key-remove" label={t('vehicles.noKey')} />
+        <Chip
+          tone="caution"
+          icon="key-remove"
+          label={t('home.key.missing.title')}
+        />
       )}
       {!setupDone && (
         <Chip
@@ -55,7 +59,7 @@ function LastHeard({vehicleId}: {vehicleId: string}) {
   return at === undefined ? null : (
     <Chip
       icon="clock-outline"
-      label={t('vehicles.updated', {ago: format.ago(at, now)})}
+      label={t('home.updated', {ago: format.ago(at, now)})}
     />
   );
 }

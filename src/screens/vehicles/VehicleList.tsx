@@ -1,11 +1,11 @@
 import type {Vehicle} from '@fobless/protocol';
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {SwipeToRemove} from '../../components/SwipeToRemove';
 import {Text} from '../../components/Text';
 import {useUnpair} from '../../components/vehicleForm/useUnpair';
 import {useVehicles} from '../../hooks/useVehicles';
 import {entranceOf} from '../../navigation/entrances';
+import {SwipeToRemove} from './SwipeToRemove';
 import {VehicleSummary} from './VehicleSummary';
 
 export function VehicleList() {

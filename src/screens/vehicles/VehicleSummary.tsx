@@ -1,7 +1,8 @@
-import {STATE_FLAGS, type Vehicle, type VehicleState} from '@fobless/protocol';
+import {type Vehicle} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Car} from '../../components/car/Car';
+import {flagsOf} from '../../components/car/flagsOf';
 import {Icon} from '../../components/Icon';
 import {Spinner} from '../../components/Spinner';
 import {Text} from '../../components/Text';
@@ -9,9 +10,6 @@ import {useCarState} from '../../hooks/useCarState';
 import {summarize} from '../../store/cars/summarize';
 import {space} from '../../theme';
 import {VehicleChips} from './VehicleChips';
-
-const flagsOf = (state: VehicleState | null) =>
-  state && Object.fromEntries(STATE_FLAGS.map(flag => [flag, state[flag]]));
 
 interface Props {
   vehicle: Vehicle;

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {EmptyState} from '../../components/EmptyState';
 import {IconButton} from '../../components/IconButton';
-import {LoadFailure} from '../../components/LoadFailure';
-import {Screen} from '../../components/Screen';
+import {EmptyState} from '../../components/page/EmptyState';
+import {LoadFailure} from '../../components/page/LoadFailure';
+import {Screen} from '../../components/page/Screen';
 import {SkeletonList} from '../../components/SkeletonList';
 import {useConnection} from '../../hooks/useConnection';
 import {useVehicles} from '../../hooks/useVehicles';
@@ -46,7 +46,7 @@ export function VehiclesScreen() {
         <>
           <IconButton
             icon="account-outline"
-            label={t('vehicles.account')}
+            label={t('account.title')}
             onPress={() => navigation.navigate('Account')}
           />
           {vehicles.length > 0 && (

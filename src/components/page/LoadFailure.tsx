@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import {errorText} from '../i18n/errorText';
-import {toFailure} from '../store/failure';
+import {errorText} from '../../i18n/errorText';
+import {toFailure} from '../../store/failure';
 import {EmptyState} from './EmptyState';
 
 export function LoadFailure({

@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space, type Tone} from '../theme';
-import type {IconName} from './Icon';
-import {IconDisc} from './IconDisc';
-import {Text} from './Text';
+import {space, type Tone} from '../../theme';
+import type {IconName} from '../Icon';
+import {IconDisc} from '../IconDisc';
+import {Text} from '../Text';
 
 export interface RowLabels {
   title: string;

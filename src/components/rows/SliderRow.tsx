@@ -1,9 +1,9 @@
 import Slider from '@react-native-community/slider';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space, TARGET, useTheme} from '../theme';
+import {space, TARGET, useTheme} from '../../theme';
+import {Text} from '../Text';
 import {RowContent, type RowLabels} from './RowContent';
-import {Text} from './Text';
 
 interface Props extends RowLabels {
   valueText: string;

@@ -3,11 +3,11 @@ import {useTranslation} from 'react-i18next';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
-import {makeStyles, radius, space, useTheme} from '../theme';
-import {Card} from './Card';
-import {Icon} from './Icon';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {Text} from '../../components/Text';
+import {Touchable} from '../../components/Touchable';
+import {makeStyles, radius, space, useTheme} from '../../theme';
 
 interface Props {
   /** What a screen reader calls the action, which it offers without a swipe. */

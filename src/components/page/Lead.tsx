@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../theme';
-import {Text} from './Text';
+import {space} from '../../theme';
+import {Text} from '../Text';
 
 interface Props {
   title: string;

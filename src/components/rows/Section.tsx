@@ -1,9 +1,9 @@
 import {Children, isValidElement, type ReactNode} from 'react';
 import {View} from 'react-native';
-import {makeStyles, space} from '../theme';
-import {Card} from './Card';
+import {makeStyles, space} from '../../theme';
+import {Card} from '../Card';
+import {Text} from '../Text';
 import {SectionHeading} from './SectionHeading';
-import {Text} from './Text';
 
 interface Props {
   title?: string;

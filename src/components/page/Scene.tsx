@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
-import {useTheme, type Tone} from '../theme';
-import {Icon, type IconName} from './Icon';
+import {useTheme, type Tone} from '../../theme';
+import {Icon, type IconName} from '../Icon';
 
 const [WIDTH, HEIGHT] = [220, 150];
 

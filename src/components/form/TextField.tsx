@@ -1,10 +1,11 @@
 import {useState, type Ref} from 'react';
 import {useTranslation} from 'react-i18next';
 import {TextInput, View, type TextInputProps} from 'react-native';
-import {fonts, makeStyles, radius, space, useTheme} from '../theme';
+import {fonts, makeStyles, space, useTheme} from '../../theme';
+import {Icon, type IconName} from '../Icon';
+import {IconButton} from '../IconButton';
 import {FieldFrame, type FieldTexts} from './FieldFrame';
-import {Icon, type IconName} from './Icon';
-import {IconButton} from './IconButton';
+import {useFieldOutline} from './useFieldOutline';
 
 export interface TextFieldProps extends TextInputProps, FieldTexts {
   icon?: IconName;
@@ -23,17 +24,13 @@ export function TextField({
 }: TextFieldProps) {
   const {t} = useTranslation();
   const styles = useStyles();
+  const outline = useFieldOutline(error);
   const {colors, dark} = useTheme();
   const [focused, setFocused] = useState(false);
   const [shown, setShown] = useState(false);
   return (
     <FieldFrame label={label} error={error} hint={hint} focused={focused}>
-      <View
-        style={[
-          styles.box,
-          focused && styles.focused,
-          !!error && styles.wrong,
-        ]}>
+      <View style={[styles.box, outline(focused)]}>
         {icon && <Icon name={icon} tone="neutral" size={20} />}
         <TextInput
           aria-label={label}
@@ -69,23 +66,14 @@ export function TextField({
   );
 }
 
-const useStyles = makeStyles(({colors, tones}) => ({
+const useStyles = makeStyles(({colors}) => ({
   box: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm + 2,
     paddingLeft: space.md + 2,
     paddingRight: 2,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
   },
-  focused: {
-    borderColor: tones.accent.vivid,
-    boxShadow: `0 0 0 3px ${tones.accent.tint}`,
-  },
-  wrong: {borderColor: tones.danger.vivid},
   input: {
     flex: 1,
     minWidth: 0,

@@ -1,9 +1,9 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useServices} from '../hooks/useServices';
-import {errorText} from '../i18n/errorText';
-import {toFailure} from '../store/failure';
-import {Button} from './Button';
+import {useServices} from '../../hooks/useServices';
+import {errorText} from '../../i18n/errorText';
+import {toFailure} from '../../store/failure';
+import {Button} from '../Button';
 import {CodeEntry} from './CodeEntry';
 import {CODE_LENGTH} from './typedCode';
 

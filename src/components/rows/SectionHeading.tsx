@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {space} from '../theme';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
+import {space} from '../../theme';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
 
 interface Props {
   title: string;

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {KeyboardAvoidingView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {makeStyles, space} from '../theme';
+import {makeStyles, space} from '../../theme';
 import {Header, type HeaderProps} from './Header';
 import {ScrollPage, type ScrollPageProps} from './ScrollPage';
 

@@ -1,7 +1,7 @@
 import {useContext, useEffect, useRef, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Text} from '../Text';
 import {FieldError} from './FieldError';
-import {Text} from './Text';
 import {KeepInViewContext} from './useKeepInView';
 
 export interface FieldTexts {

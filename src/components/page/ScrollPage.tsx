@@ -1,8 +1,8 @@
 import {useRef, type ReactNode, type RefObject} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {space} from '../theme';
-import {KeepInViewContext, useKeepInView} from './useKeepInView';
-import {useRefreshControl} from './useRefreshControl';
+import {space} from '../../theme';
+import {KeepInViewContext, useKeepInView} from '../form/useKeepInView';
+import {useRefreshControl} from '../useRefreshControl';
 
 export interface ScrollPageProps {
   onRefresh?(): Promise<unknown>;

@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space} from '../theme';
+import {space} from '../../theme';
+import {Text} from '../Text';
 import {BackButton} from './BackButton';
-import {Text} from './Text';
 
 export interface HeaderProps {
   title: string;

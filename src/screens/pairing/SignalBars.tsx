@@ -1,5 +1,5 @@
 import {View} from 'react-native';
-import {makeStyles} from '../theme';
+import {makeStyles} from '../../theme';
 
 /** The dBm from which each bar is lit. */
 const FROM = {weak: -Infinity, fair: -85, good: -75, strong: -65};

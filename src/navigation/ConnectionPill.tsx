@@ -4,12 +4,12 @@ import {
   SafeAreaInsetsContext,
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
+import {Icon, type IconName} from '../components/Icon';
+import {SlideIn} from '../components/SlideIn';
+import {Text} from '../components/Text';
+import {Touchable} from '../components/Touchable';
+import {useAnnounce} from '../components/useAnnounce';
 import {makeStyles, radius, space, TARGET, useTheme, type Tone} from '../theme';
-import {Icon, type IconName} from './Icon';
-import {SlideIn} from './SlideIn';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
-import {useAnnounce} from './useAnnounce';
 
 export interface Trouble {
   icon: IconName;

@@ -1,9 +1,10 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput, View} from 'react-native';
-import {makeStyles, radius, space, useTheme} from '../theme';
+import {space, useTheme} from '../../theme';
+import {Text} from '../Text';
 import {FieldFrame, type FieldTexts} from './FieldFrame';
-import {Text} from './Text';
 import {CODE_LENGTH, typedCode} from './typedCode';
+import {useFieldOutline} from './useFieldOutline';
 
 interface Props extends FieldTexts {
   value: string;
@@ -24,7 +25,7 @@ export function CodeEntry({
   disabled,
   ...texts
 }: Props) {
-  const styles = useStyles();
+  const outline = useFieldOutline(texts.error);
   const {dark} = useTheme();
   const [focused, setFocused] = useState(false);
   const cursor = focused ? Math.min(value.length, CODE_LENGTH - 1) : -1;
@@ -45,13 +46,7 @@ export function CodeEntry({
       <View>
         <View aria-hidden style={styles.boxes}>
           {Array.from({length: CODE_LENGTH}, (_, index) => (
-            <View
-              key={index}
-              style={[
-                styles.box,
-                !!texts.error && styles.wrong,
-                index === cursor && styles.cursor,
-              ]}>
+            <View key={index} style={[styles.box, outline(index === cursor)]}>
               <Text variant="title">{value[index]}</Text>
             </View>
           ))}
@@ -76,23 +71,14 @@ export function CodeEntry({
   );
 }
 
-const useStyles = makeStyles(({colors, tones}) => ({
+const styles = StyleSheet.create({
   boxes: {flexDirection: 'row', gap: space.sm},
   box: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: 58,
-    borderRadius: radius.control,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.card,
   },
-  cursor: {
-    borderColor: tones.accent.vivid,
-    boxShadow: `0 0 0 3px ${tones.accent.tint}`,
-  },
-  wrong: {borderColor: tones.danger.vivid},
   // iOS passes no touch to a view below 0.01 opacity. Tiny text keeps a tap's caret at the end.
   input: {opacity: 0.02, color: 'transparent', fontSize: 1},
-}));
+});

@@ -1,7 +1,7 @@
 import {StyleSheet, View} from 'react-native';
-import {Icon} from './Icon';
-import {Text} from './Text';
-import {useAnnounce} from './useAnnounce';
+import {Icon} from '../Icon';
+import {Text} from '../Text';
+import {useAnnounce} from '../useAnnounce';
 
 export function FieldError({text}: {text: string}) {
   useAnnounce(text);

@@ -1,17 +1,22 @@
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {Card} from '../../components/Card';
+import {Icon} from '../../components/Icon';
+import {IconDisc} from '../../components/IconDisc';
+import {AppMap} from '../../components/map/AppMap';
+import {CarMarker} from '../../components/map/CarMarker';
+import {frameOn} from '../../components/map/frames';
+import {
+  coordinatesText,
+  headingOf,
+  type CarPosition,
+} from '../../components/map/position';
+import {PositionBadge} from '../../components/map/PositionBadge';
+import {StillUpdating} from '../../components/map/StillUpdating';
+import {Text} from '../../components/Text';
 import {useCarState} from '../../hooks/useCarState';
 import {makeStyles, space} from '../../theme';
-import {Card} from '../Card';
-import {Icon} from '../Icon';
-import {IconDisc} from '../IconDisc';
-import {Text} from '../Text';
-import {AppMap} from './AppMap';
-import {CarMarker} from './CarMarker';
-import {frameOn} from './frames';
-import {coordinatesText, headingOf, type CarPosition} from './position';
-import {PositionBadge} from './PositionBadge';
 
 const ZOOM = 15;
 const PADDING = {top: 0, right: 0, bottom: 0, left: 0};
@@ -52,6 +57,9 @@ function Place({vehicleId, position}: PlaceProps) {
           <Text variant="label" tone="neutral">
             {tiles ? t('map.open') : coordinatesText(position)}
           </Text>
+          {!tiles && (
+            <StillUpdating vehicleId={vehicleId} position={position} />
+          )}
         </View>
         <Icon name="chevron-right" tone="neutral" />
       </View>

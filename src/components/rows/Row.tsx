@@ -1,9 +1,9 @@
 import type {ReactNode} from 'react';
-import {Icon} from './Icon';
+import {Icon} from '../Icon';
+import {Spinner} from '../Spinner';
+import {Text} from '../Text';
+import {Touchable} from '../Touchable';
 import {RowContent, type RowLabels} from './RowContent';
-import {Spinner} from './Spinner';
-import {Text} from './Text';
-import {Touchable} from './Touchable';
 
 interface Props extends RowLabels {
   value?: string;

@@ -1,6 +1,6 @@
 import {createContext, useCallback, useRef, type RefObject} from 'react';
 import type {ScrollView, ScrollViewProps, View} from 'react-native';
-import {space} from '../theme';
+import {space} from '../../theme';
 
 /** A field names itself when it takes the focus, and null when it loses it. */
 export const KeepInViewContext = createContext<(field: View | null) => void>(

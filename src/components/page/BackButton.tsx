@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {IconButton} from './IconButton';
+import {IconButton} from '../IconButton';
 
 export function BackButton({floating}: {floating?: boolean}) {
   const {t} = useTranslation();

@@ -1,9 +1,9 @@
 import {View} from 'react-native';
 import Animated, {useAnimatedStyle, withTiming} from 'react-native-reanimated';
-import {makeStyles, radius, useTheme} from '../theme';
-import {Icon} from './Icon';
+import {makeStyles, radius, useTheme} from '../../theme';
+import {Icon} from '../Icon';
+import {Touchable} from '../Touchable';
 import {RowContent, type RowLabels} from './RowContent';
-import {Touchable} from './Touchable';
 
 interface Props extends RowLabels {
   value: boolean;
@@ -30,9 +30,11 @@ export function SwitchRow({value, onChange, disabled, ...labels}: Props) {
       aria-label={labels.title}
       accessibilityHint={labels.detail}
       disabled={disabled}
-      onPress={() => onChange(!value)}>
+      onPress={() => onChange(!value)}
+      style={disabled && styles.readable}>
       <RowContent {...labels}>
-        <View style={[styles.track, value && styles.on]}>
+        <View
+          style={[styles.track, value && styles.on, disabled && styles.faded]}>
           <Animated.View style={[styles.thumb, slide]}>
             {value && (
               <Icon name="check-bold" size={14} color={tones.primary.solid} />
@@ -52,6 +54,9 @@ const useStyles = makeStyles(({colors, tones}) => ({
     backgroundColor: colors.outline,
   },
   on: {backgroundColor: tones.primary.solid},
+  // Only the switch fades, because the words beside it say why it is fixed.
+  readable: {opacity: 1},
+  faded: {opacity: 0.35},
   thumb: {
     alignItems: 'center',
     justifyContent: 'center',

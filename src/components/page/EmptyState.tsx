@@ -1,8 +1,8 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {space, type Tone} from '../theme';
-import {Button} from './Button';
-import type {IconName} from './Icon';
+import {space, type Tone} from '../../theme';
+import {Button} from '../Button';
+import type {IconName} from '../Icon';
 import {Lead} from './Lead';
 import {Scene} from './Scene';
 
