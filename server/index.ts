@@ -4,7 +4,7 @@ export {findSession} from './accounts/sessions';
 export {closeContext, openContext, type Context} from './context';
 export {migrate} from './database/migrate';
 export {startServer, type Server} from './server';
-export {readSettings, type Settings} from './settings/settings';
+export {readSettings} from './settings/settings';
 export type {FactoryUnit} from './units/factorySecrets';
 export {mintUnits} from './units/mintUnits';
 export {freeUnit} from './vehicles/unpair';

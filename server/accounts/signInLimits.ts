@@ -28,7 +28,7 @@ export const wrongPasswordsFrom = (email: string, address: string): Limit => ({
   message: USE_MAIL,
 });
 
-/** More than one network address can reach alone. */
+/** High enough that one network address cannot use it up alone. */
 export const wrongPasswords = (email: string): Limit => ({
   key: ['password', email],
   max: 100,

@@ -17,7 +17,7 @@ type Handler<Message> = (message: Message) => Promise<unknown> | void;
 export class Bus {
   readonly node = randomInt(1, 2 ** 31);
   private readonly nodes = new Set<number>();
-  /** Those that have not joined again since the present look for live ones began. */
+  /** Processes not seen alive since the latest check began. One that joins during it is seen. */
   private doubted = new Set<number>();
   private readonly handlers = new Map<string, Handler<BusMessage>[]>();
   private listener: Listener | null = null;

@@ -20,7 +20,7 @@ export const endingOf = (error: CommandError | null) =>
   error
     ? {status: 'failed' as const, error, ackAt: null}
     : {status: 'acked' as const, error, ackAt: new Date()};
-export type Ending = ReturnType<typeof endingOf>;
+type Ending = ReturnType<typeof endingOf>;
 
 /** False if the id has been used before. */
 export async function insertCommand(db: Db, row: CommandRow) {

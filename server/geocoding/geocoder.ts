@@ -3,7 +3,7 @@ import type {Context} from '../context';
 import {askNominatim} from './nominatim';
 import {loadTowns, type NearestTown} from './towns';
 
-export type Geocoder = (place: LatLon) => Promise<string | null>;
+type Geocoder = (place: LatLon) => Promise<string | null>;
 
 /** Names a place by its street if a Nominatim server is set and answers, or else by the nearest town. */
 export function createGeocoder({settings, log}: Context): Geocoder {

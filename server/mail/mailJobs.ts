@@ -30,6 +30,7 @@ export const hurryMailJob = defineJob({
       select graphile_worker.force_unlock_workers(array(
         select locked_by from ${letters} and locked_at < now() - interval '3 minutes'
       ))`.execute(db);
+    // A low count of attempts keeps the queue's own waits short, and it from giving up.
     await sql`
       select from graphile_worker.reschedule_jobs(
         array(

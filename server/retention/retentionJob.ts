@@ -29,8 +29,8 @@ export const retentionJob: Job = defineJob({
   async run(_payload, {db}) {
     const ended = sql`start_at < ${CUTOFF} and coalesce(end_at, start_at) < ${CUTOFF}`;
     const more = [
-      // Each takes its points along.
-      await deleteSome(db, 'trips', ended, 200),
+      // Each takes its points along, which for a long trip are thousands.
+      await deleteSome(db, 'trips', ended, 50),
       await deleteSome(db, 'events', sql`at < ${CUTOFF}`, 5000),
       await deleteSome(db, 'commands', sql`created_at < ${CUTOFF}`, 5000),
     ];

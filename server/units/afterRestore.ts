@@ -58,6 +58,7 @@ export async function afterRestore(context: Context): Promise<number> {
     .set({eventSeq: sql`greatest(event_seq, ${now})`})
     .execute();
 
+  // In steps of 10 s, to fit a version's 31 bits.
   const version = Math.floor(now / 10_000);
   let count = 0;
   let last: string | undefined = '';
