@@ -16,6 +16,9 @@ import {pairingHandlers} from './pairing/pairingHandlers';
 import type {Settings} from './settings/settings';
 import {vehicleHandlers} from './vehicles/vehicleHandlers';
 
+/** After a restart a whole fleet dials at once. The system caps this at its own limit. */
+const BACKLOG = 16_384;
+
 export interface Server {
   url: string;
   port: number;
@@ -55,11 +58,13 @@ export async function startServer(settings: Settings): Promise<Server> {
     });
 
     const {host, port} = settings;
-    const url = await app.listen({host, port}).catch(error => {
-      throw error.syscall
-        ? new OperatorError(`HOST and PORT cannot be used: ${error.message}`)
-        : error;
-    });
+    const url = await app
+      .listen({host, port, backlog: BACKLOG})
+      .catch(error => {
+        throw error.syscall
+          ? new OperatorError(`HOST and PORT cannot be used: ${error.message}`)
+          : error;
+      });
     stopWorker = startWorker(context, [...mailJobs, purgeJob, ...fleet.jobs]);
     return {
       url,
