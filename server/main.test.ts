@@ -91,6 +91,15 @@ test('at SIGTERM it finishes the request in progress, then exits', async () => {
   expect(await ended).toMatchObject({code: 0});
 });
 
+test('a start and a stop log no warning', async () => {
+  const {printed, ended} = launch();
+  await printed(/Worker connected/);
+  child.kill('SIGTERM');
+  const {code, output} = await ended;
+  expect(output).not.toMatch(/"level":[456]0/);
+  expect(code).toBe(0);
+});
+
 test('the most talkative log holds no secret, e-mail address or position', async () => {
   const {printed, ended} = launch();
   const built = {...server, url: await printed(ITS_URL)};

@@ -23,7 +23,7 @@ const optionsFor = (context: Context, jobs: Job[]): RunnerOptions => ({
   // fetch that fails during a stop would print a trace outside the log.
   preset: {
     worker: {
-      localQueue: {size: 1},
+      localQueue: {size: CONCURRENT_JOBS},
       completeJobBatchDelay: 0,
       failJobBatchDelay: 0,
     },
