@@ -33,11 +33,11 @@ export const createStore = (context: AppContext) =>
     middleware: defaults =>
       defaults({
         thunk: {extraArgument: context},
-        // Both would walk every cached trip point on each reading.
+        // These two checks would walk every cached trip point on each reading.
         immutableCheck: false,
         serializableCheck: false,
       }).concat(cloudApi.middleware, sessionApi.middleware),
-    // The default waits for a frame, and an app with no screen draws none.
+    // By default subscribers are told at the next frame, and an app with no screen draws none.
     enhancers: defaults => defaults({autoBatch: {type: 'tick'}}),
     devTools: false,
   });

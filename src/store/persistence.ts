@@ -17,7 +17,7 @@ const STORED = [
 ] satisfies (keyof State)[];
 const FORMAT_VERSION = 1;
 
-/** A car that only moves is written down this often. */
+/** While only its position changes, a car's state is stored this often. */
 const POSITION_KEPT_EVERY_MS = 60_000;
 
 export const persistConfig = (services: Services) => ({
@@ -41,7 +41,7 @@ const selectStates = createSelector(
   (vehicles, cars) => vehicles.flatMap(({id}) => cars[id]?.state ?? []),
 );
 
-/** Differs between two states when the later one is worth a write. */
+/** The parts of a state whose change is worth a write. */
 const gist = (state: VehicleState) => [
   state.vehicleId,
   state.configVersion,
@@ -50,6 +50,7 @@ const gist = (state: VehicleState) => [
   STATE_FLAGS.map(flag => state[flag]),
 ];
 
+/** Stores each car's state when it matters. Off screen it writes at once, since the app may be suspended at any moment. */
 export function keepCache(
   store: AppStore,
   {services, flush}: AppContext,

@@ -16,7 +16,7 @@ export const phoneReducers = {
   connection: connectionSlice.reducer,
 };
 
-/** These are emptied by one. */
+/** A sign-out empties these. */
 export const accountReducers = {
   session: sessionSlice.reducer,
   vehicles: vehiclesSlice.reducer,

@@ -1,3 +1,4 @@
+import es from '../../src/i18n/languages/es.json';
 import {eventApi} from '../../src/store/api/eventApi';
 import {sessionApi} from '../../src/store/api/sessionApi';
 import {vehicleApi} from '../../src/store/api/vehicleApi';
@@ -62,6 +63,21 @@ test('a keychain that withholds the token holds back neither the cache nor Bluet
   await pass(6000);
   expect(app.status).toBe('active');
   expect(app.car(vehicleId).online).toBe(true);
+});
+
+test('a command that left before the token was read does not end the session', async () => {
+  const {app, phone, clock, pass, vehicleId} = await pairedWorld();
+  const slowly = () => new Promise<void>(arrive => clock.after(2000, arrive));
+  phone.sessionVault.failures = 2;
+  await app.launch(({api}) => ({
+    api: {...api, sendCommand: input => api.sendCommand(input).finally(slowly)},
+  }));
+
+  expect(await app.send(vehicleId, 'lock')).toMatchObject({
+    error: 'session_expired',
+  });
+  await pass(1000);
+  expect(app.status).toBe('active');
 });
 
 test('a cold start with no internet and an expired session shows the cache and opens the car', async () => {
@@ -206,6 +222,7 @@ test('language and time zone follow the phone last opened, and two phones do not
   await pass(30_000);
 
   expect(app.runtime.i18n.language).toBe('es');
+  expect(phone.background.notice.get()).toEqual(es.notices.running);
   expect(second.state.session.user).toMatchObject({
     language: 'es',
     timeZone: 'Europe/Madrid',

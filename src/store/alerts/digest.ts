@@ -4,9 +4,9 @@ import type {Format} from '../../i18n/createFormat';
 import {describeEvent} from './describeEvent';
 import type {Notice} from './noticesSlice';
 
-/** More everyday alerts than this at once are only counted. */
+/** Above this many at once, alerts that are not urgent become one notice with their count. */
 const MOST_TOLD_SINGLY = 2;
-/** An older alert says when it happened, or it would pass for news. */
+/** An alert older than this says when it happened. */
 const NEWS_FOR_MS = 2 * 60_000;
 
 interface Wording {

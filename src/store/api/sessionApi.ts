@@ -26,7 +26,7 @@ function introduce({dispatch, getState, services: {crypto, device}}: Tools) {
   };
 }
 
-/** Apart from `cloudApi`, because these empty that cache, which would abort them too. */
+/** Not part of `cloudApi`: these calls empty its cache, which aborts every call that it has under way. */
 export const sessionApi = createApi({
   reducerPath: 'sessionApi',
   baseQuery: fakeBaseQuery<Failure>(),

@@ -13,7 +13,7 @@ async function listVehicles({api, dispatch, getState}: Tools): Promise<null> {
     if (selectLiveSession(getState()) !== session) {
       return null;
     }
-    // A list that was asked for before a pairing or a save would undo it.
+    // If a pairing or a save came in between, this list would undo it, so it is asked for again.
     if (getState().vehicles.all === known) {
       dispatch(takeVehicleList(list));
       return null;

@@ -1,7 +1,6 @@
 import type {KeyReport} from '../../key/types';
+import {cloudApi} from '../api/cloudApi';
 import {serverReached} from '../connection/connectionSlice';
-import {selectLiveSession} from '../connection/selectors';
-import {sessionExpired} from '../session/sessionSlice';
 import type {AppThunk} from '../types';
 import {
   commandChanged,
@@ -35,11 +34,9 @@ export const hearKey =
         dispatch(commandChanged(report.command));
         if (report.command.error === 'no_connection') {
           dispatch(serverReached(false));
-        } else if (
-          report.command.error === 'session_expired' &&
-          selectLiveSession(getState()) !== null
-        ) {
-          dispatch(sessionExpired());
+        } else if (report.command.error === 'session_expired') {
+          // The command may have left before the token was read, so a call with the token decides.
+          dispatch(cloudApi.util.invalidateTags(['account']));
         }
     }
   };

@@ -16,7 +16,7 @@ const ASK_AGAIN_MS = 5000;
 const isLooking = ({phone, connection}: State) =>
   phone.foreground && connection.network;
 
-/** Joined, so that a renamed car does not count as another list. */
+/** The ids as one string, which stays the same when a vehicle's settings change. */
 const selectWatched = ({phone, vehicles}: State) =>
   phone.foreground ? vehicles.all.map(({id}) => id).join() : '';
 

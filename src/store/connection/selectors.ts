@@ -9,7 +9,7 @@ export const selectLiveSession = ({
     ? connection.sessionNo
     : null;
 
-/** The phone's way to the server. It says nothing of the car's. */
+/** Whether the phone reaches the server. It says nothing of whether the car does. */
 export function selectConnection({
   session,
   connection,

@@ -1,4 +1,5 @@
-import type {Stop} from '@fobless/protocol';
+import type {Language, Stop} from '@fobless/protocol';
+import {languageOf} from '../../i18n/createI18n';
 import {selectCar} from '../cars/selectors';
 import {follow} from '../follow';
 import type {State} from '../slices';
@@ -20,11 +21,13 @@ function selectWanted(state: State): boolean | null {
   return listed && !keys.includes('unread') ? false : null;
 }
 
+const selectLanguage = ({phone}: State) => languageOf(phone.locale);
+
 /** Keeps the app running out of sight for as long as this phone is a key. */
 export function keepAlive(store: AppStore, {services, i18n}: AppContext): Stop {
   const {background, crashes} = services;
 
-  function startUntilAllowed(): Stop {
+  function startUntilAllowed(lng: Language): Stop {
     let due = true;
     let tried = false;
     return follow(
@@ -37,8 +40,8 @@ export function keepAlive(store: AppStore, {services, i18n}: AppContext): Stop {
           tried = true;
           background
             .start({
-              title: i18n.t('notices.running.title'),
-              text: i18n.t('notices.running.text'),
+              title: i18n.t('notices.running.title', {lng}),
+              text: i18n.t('notices.running.text', {lng}),
             })
             .catch(error => {
               due = true;
@@ -53,6 +56,9 @@ export function keepAlive(store: AppStore, {services, i18n}: AppContext): Stop {
     if (wanted === false) {
       background.stop().catch(error => crashes.capture(error));
     }
-    return wanted ? startUntilAllowed() : undefined;
+    // Starting again rewords Android's lasting notification.
+    return wanted
+      ? follow(store, selectLanguage, startUntilAllowed)
+      : undefined;
   });
 }
