@@ -48,6 +48,7 @@ function runDev(settings: Record<string, string>) {
   const run = {
     output: '',
     exitCode,
+    hasEnded: () => child.exitCode !== null,
     interrupt() {
       child.kill('SIGINT');
       return exitCode;
@@ -88,7 +89,10 @@ test('a second run carries on with the same database, and starts afresh with ano
   const url = `http://localhost:${ports.PREVIEW_PORT}`;
   async function start(databaseUrl: string) {
     const run = runDev({...ports, DATABASE_URL: databaseUrl});
-    await until(() => run.output, START_LIMIT_MS);
+    await until(
+      () => run.output.includes(url) || run.hasEnded(),
+      START_LIMIT_MS,
+    );
     expect(run.output).toContain(url);
     return run;
   }

@@ -21,7 +21,9 @@ export function Panel({world}: {world: World}) {
     <section className="panel" aria-label="Panel">
       <Masthead world={world} />
       <FirstSteps {...scene} />
-      <DistanceCard {...scene} />
+      <div className="pinned">
+        <DistanceCard {...scene} />
+      </div>
       <div className="columns">
         <div>
           <SentCard {...scene} />

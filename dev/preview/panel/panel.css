@@ -23,7 +23,7 @@
 }
 
 .masthead > div {
-  flex: 1 1 240px;
+  flex: 1 1 290px;
 }
 
 .masthead h1 {
@@ -94,14 +94,16 @@
 /* Whatever is being tried below, the car's state stays in view. */
 @media (width >= 820px) and (height >= 700px) {
   .columns * {
-    scroll-margin-top: 220px;
+    scroll-margin-top: 240px;
   }
 
-  .card:has(.walk) {
+  .pinned {
     position: sticky;
-    top: 14px;
+    top: 0;
     z-index: 1;
-    box-shadow: 0 -3px 0 11px var(--page);
+    margin: -14px 0;
+    padding: 14px 0;
+    background: var(--page);
   }
 }
 
