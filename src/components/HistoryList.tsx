@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../hooks/useFormat';
 import {useNow} from '../hooks/useNow';
 import type {Pages} from '../hooks/usePages';
+import {useSession} from '../hooks/useSession';
 import {errorText} from '../i18n/errorText';
 import {space} from '../theme';
 import {Notice} from './Notice';
@@ -37,6 +38,7 @@ export function HistoryList<Item extends {id: string}>({
   const {t} = useTranslation();
   const format = useFormat();
   const now = useNow(60_000);
+  const expired = useSession().status === 'expired';
   const refreshControl = useRefreshControl(refresh);
 
   // The list reports its end only once, which may be in the middle of another fetch.
@@ -56,10 +58,12 @@ export function HistoryList<Item extends {id: string}>({
       icon="cloud-off-outline"
       title={words.incomplete}
       body={errorText(t, error)}
-      action={{label: t('common.retry'), onPress: retry}}
+      // No call works in an expired session, and the pill offers the sign-in.
+      action={expired ? undefined : {label: t('common.retry'), onPress: retry}}
     />
   );
-  const more = error ? failure(loadMore) : <SkeletonList rows={1} />;
+  // The footer is always mounted, so a standing skeleton would animate for ever, out of sight.
+  const more = error ? failure(loadMore) : busy && <SkeletonList rows={1} />;
   const end = (
     <Text center variant="caption" tone="neutral">
       {words.end}
