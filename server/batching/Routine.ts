@@ -2,7 +2,7 @@ import type {Context} from '../context';
 
 /** Background work that runs again and again, never twice at once, and outlives its failures. */
 export class Routine {
-  private readonly timer: NodeJS.Timeout;
+  private readonly timer: ReturnType<typeof setInterval>;
   private running: Promise<void> | null = null;
   private failing = false;
 
@@ -23,7 +23,7 @@ export class Routine {
           this.failing = true;
         })
         .finally(() => (this.running = null));
-    }, everyMs).unref();
+    }, everyMs);
   }
 
   async stop(): Promise<void> {

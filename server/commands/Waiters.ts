@@ -23,7 +23,7 @@ export class Waiters {
     const key = keyOf(name);
     const group = this.waiting.get(key) ?? new Set();
     let wake: (outcome: Outcome | null) => void;
-    let timer: NodeJS.Timeout | undefined;
+    let timer: ReturnType<typeof setTimeout> | undefined;
     const outcome = new Promise<Outcome | null>(resolve => {
       wake = resolve;
       this.waiting.set(key, group.add(wake));
