@@ -1,4 +1,10 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  render,
+  screen,
+  within,
+} from '@testing-library/react-native';
 import {CODE, IN_RANGE, OTHER, OWNER} from '../test/app/support/TestApp';
 import {createWorld, pairedWorld} from '../test/app/support/world';
 import {App} from './App';
@@ -12,6 +18,10 @@ jest.mock(
 jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () =>
   require('react-native-gesture-handler/src/components/ReanimatedSwipeable'),
 );
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
 
 type World = Pick<Awaited<ReturnType<typeof pairedWorld>>, 'app' | 'pass'>;
 
@@ -123,6 +133,60 @@ test('a screen reader removes a car with no swipe, after a warning that it is im
 
   expect(heading('No car paired yet')).toBeOnTheScreen();
   expect(await world.phone.keyVault.list()).toEqual([]);
+});
+
+test("another car's alert asks before it drops unsaved settings", async () => {
+  const world = await pairedWorld();
+  const {app, cars, vehicleId} = world;
+  const secondId = await app.pair(cars[1]);
+  await app.send(vehicleId, 'arm');
+  const {tap, type, wait} = await show(world);
+  await tap('Settings', 'tab');
+  await type('Plate', 'AB 123');
+  act(() => cars[0].body.set({doorOpen: true}));
+  await wait(3);
+
+  await tap(/^Alarm · /);
+  await tap('Keep editing');
+  expect(app.state.vehicles.selectedId).toBe(secondId);
+  expect(screen.getByLabelText('Plate')).toHaveDisplayValue('AB 123');
+
+  await tap(/^Alarm · /);
+  const question = within(screen.getByLabelText('Discard your changes?'));
+  fireEvent.press(question.getByRole('button', {name: 'Discard'}));
+  await wait();
+  expect(app.state.vehicles.selectedId).toBe(vehicleId);
+  expect(heading('Where it happened')).toBeOnTheScreen();
+  expect(app.state.notices).toEqual([]);
+});
+
+test('Settings on a phone with no key fixes what would lower the guard', async () => {
+  const {addPhone, pass} = await pairedWorld();
+  const app = addPhone();
+  await app.launch();
+  await app.signIn();
+  const {tap} = await show({app, pass});
+  await tap(/^My car/);
+  await tap('Settings', 'tab');
+
+  const fixed = screen.getAllByRole('switch', {disabled: true});
+  expect(fixed.map(({props}) => props.accessibilityLabel)).toEqual([
+    'Passive entry',
+    'Towing',
+    'Alarm',
+  ]);
+  await tap('Pair this phone');
+  expect(heading('Enter the pairing code')).toBeOnTheScreen();
+});
+
+test('a phone set to Spanish gets Spanish screens', async () => {
+  const world = await pairedWorld();
+  const {locale} = world.phone;
+  locale.set({...locale.get(), languageTags: ['es-MX']});
+  await world.app.launch();
+  const {tap} = await show(world);
+  await tap('Viajes', 'tab');
+  expect(heading('No hay viajes registrados')).toBeOnTheScreen();
 });
 
 test('a screen that throws is reported, and can be tried again', async () => {

@@ -13,6 +13,7 @@ export function NoKeyNotice({vehicle, body}: {vehicle: Vehicle; body: string}) {
   const {navigate} = useNavigation();
   return (
     <Notice
+      tone="caution"
       icon="key-remove"
       title={t('home.key.missing.title')}
       body={body}

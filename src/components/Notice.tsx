@@ -10,7 +10,7 @@ import {Touchable} from './Touchable';
 interface Props {
   tone?: Tone;
   icon: IconName;
-  title: string;
+  title?: string;
   body?: string;
   action?: {label: string; onPress(): void; pending?: boolean};
   onDismiss?(): void;
@@ -33,7 +33,7 @@ export function Notice({
       style={[styles.notice, {backgroundColor: tint}]}>
       <Icon name={icon} tone={tone} />
       <View style={styles.texts}>
-        <Text variant="strong">{title}</Text>
+        {title ? <Text variant="strong">{title}</Text> : null}
         {body ? <Text variant="caption">{body}</Text> : null}
         {action && (
           <Touchable
@@ -74,11 +74,12 @@ const styles = StyleSheet.create({
     padding: space.md + 2,
     borderRadius: radius.card,
   },
-  texts: {flex: 1, gap: 2},
+  texts: {flex: 1, alignSelf: 'center', gap: 2},
   action: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: 6,
+    paddingVertical: space.md - 1,
     marginTop: -space.xs,
     marginBottom: -space.md,
   },

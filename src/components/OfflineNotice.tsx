@@ -4,6 +4,6 @@ import {Notice} from './Notice';
 /** While the phone is offline, says what that means on this screen. */
 export function OfflineNotice({text}: {text: string}) {
   return useConnection() === 'offline' ? (
-    <Notice tone="neutral" icon="wifi-off" title={text} />
+    <Notice tone="neutral" icon="wifi-off" body={text} />
   ) : null;
 }

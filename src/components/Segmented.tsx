@@ -50,8 +50,11 @@ const useStyles = makeStyles(({colors, tones}) => ({
     borderRadius: radius.control + 1,
     backgroundColor: colors.sunken,
   },
+  // Equal widths, unless a label needs more.
   option: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    minWidth: '27%',
     justifyContent: 'center',
     padding: space.xs,
     borderRadius: radius.control + 1,

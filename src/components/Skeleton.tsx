@@ -1,4 +1,4 @@
-import type {DimensionValue} from 'react-native';
+import {StyleSheet, type DimensionValue} from 'react-native';
 import Animated, {useAnimatedStyle} from 'react-native-reanimated';
 import {useTheme} from '../theme';
 import {useLoop} from './useLoop';
@@ -7,9 +7,11 @@ interface Props {
   width?: DimensionValue;
   height: number;
   radius?: number;
+  /** Also takes the spare height. */
+  grow?: boolean;
 }
 
-export function Skeleton({width = '100%', height, radius = 8}: Props) {
+export function Skeleton({width = '100%', height, radius = 8, grow}: Props) {
   const backgroundColor = useTheme().colors.border;
   const phase = useLoop(1400);
   const pulse = useAnimatedStyle(() => ({
@@ -17,7 +19,13 @@ export function Skeleton({width = '100%', height, radius = 8}: Props) {
   }));
   return (
     <Animated.View
-      style={[{width, height, backgroundColor, borderRadius: radius}, pulse]}
+      style={[
+        {width, height, backgroundColor, borderRadius: radius},
+        grow && styles.grow,
+        pulse,
+      ]}
     />
   );
 }
+
+const styles = StyleSheet.create({grow: {flexGrow: 1}});

@@ -1,22 +1,17 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {radius, space} from '../theme';
 import {Card} from './Card';
+import {Loading} from './Loading';
 import {Skeleton} from './Skeleton';
 
 interface Props {
-  rows?: number;
+  rows: number;
   height?: number;
 }
 
-export function SkeletonList({rows = 4, height = 76}: Props) {
-  const {t} = useTranslation();
+export function SkeletonList({rows, height = 76}: Props) {
   return (
-    <View
-      accessible
-      role="progressbar"
-      aria-label={t('common.loading')}
-      style={styles.list}>
+    <Loading>
       {Array.from({length: rows}, (_, index) => (
         <Card key={index} style={[styles.row, {height}]}>
           <Skeleton width={36} height={36} radius={radius.round} />
@@ -26,12 +21,11 @@ export function SkeletonList({rows = 4, height = 76}: Props) {
           </View>
         </Card>
       ))}
-    </View>
+    </Loading>
   );
 }
 
 const styles = StyleSheet.create({
-  list: {gap: space.md},
   row: {flexDirection: 'row', alignItems: 'center', gap: space.md},
   lines: {flex: 1, gap: space.sm},
 });

@@ -1,6 +1,6 @@
 import type {TFunction} from 'i18next';
 
-const twoDigits = (value: number) => String(value).padStart(2, '0');
+export const twoDigits = (value: number) => String(value).padStart(2, '0');
 
 /** Lengths of time. Hermes has no Intl.RelativeTimeFormat, so the words are ours. */
 export function spanFormats(t: TFunction) {

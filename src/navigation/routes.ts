@@ -17,7 +17,7 @@ export type TabRoutes = {
 };
 
 /** These show the selected vehicle. */
-export type VehicleRoutes = {
+type VehicleRoutes = {
   VehicleSetup: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   FindCar: undefined;

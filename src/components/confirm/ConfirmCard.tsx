@@ -7,6 +7,7 @@ import {IconDisc} from '../IconDisc';
 import {Notice} from '../Notice';
 import {Lead} from '../page/Lead';
 import {SlideIn} from '../SlideIn';
+import {useShortScreen} from '../useShortScreen';
 import type {Question} from './useConfirm';
 
 export function ConfirmCard({
@@ -22,6 +23,7 @@ export function ConfirmCard({
   const {t} = useTranslation();
   const styles = useStyles();
   const {top, bottom} = useSafeAreaInsets();
+  const crowded = useShortScreen() && !!warning;
   const cancel = () => onAnswer(false);
   return (
     <Modal
@@ -39,10 +41,10 @@ export function ConfirmCard({
         ]}>
         <SlideIn from={24} style={styles.card}>
           <Lead title={title} body={body}>
-            <IconDisc icon={icon} tone={tone} size={60} />
+            {!crowded && <IconDisc icon={icon} tone={tone} size={60} />}
           </Lead>
           {warning ? (
-            <Notice tone="caution" icon="alert" title={warning} />
+            <Notice tone="caution" icon="alert" body={warning} />
           ) : null}
           <View style={styles.buttons}>
             <Button

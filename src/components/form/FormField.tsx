@@ -19,7 +19,7 @@ export function FormField({
     [],
   );
 
-  // A refused form leads to its first fault, which may lie off screen.
+  // After a failed submit the first wrong field takes the focus, since it may be off screen.
   const focusIfFirstFault = useEffectEvent(() => {
     if (Object.keys(errors)[0] === name) {
       input.current?.focus();
@@ -37,7 +37,7 @@ export function FormField({
       value={value}
       error={touched ? error : undefined}
       onChangeText={text => setValue(text)}
-      // A field that was only passed through is not yet a mistake.
+      // A field that is left empty shows no error until the form is sent.
       onBlur={() => value !== '' && setTouched(true, false)}
       {...rest}
     />

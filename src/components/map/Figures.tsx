@@ -23,11 +23,12 @@ const useStyles = makeStyles(({colors}) => ({
   row: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    gap: space.sm,
+    rowGap: space.sm,
+    columnGap: space.md,
     paddingTop: space.md,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
   // Equal columns that hold still as values change, and wrap for large text.
-  figure: {minWidth: '31%'},
+  figure: {minWidth: '30%'},
 }));

@@ -1,14 +1,14 @@
 import {useTranslation} from 'react-i18next';
 import {useCloudLink} from '../../hooks/useCarState';
 import {EmptyState} from '../page/EmptyState';
-import {SkeletonList} from '../SkeletonList';
+import {MapSkeleton} from './MapSkeleton';
 
 /** Says why a car has no position to show. */
 export function NoPosition({vehicleId}: {vehicleId: string}) {
   const {t} = useTranslation();
   const link = useCloudLink(vehicleId);
   if (link === 'connecting') {
-    return <SkeletonList rows={2} height={180} />;
+    return <MapSkeleton />;
   }
   const offline = link === 'no_connection' || link === 'session_expired';
   return (

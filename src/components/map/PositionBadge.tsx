@@ -7,7 +7,7 @@ import {useFreshness} from './useFreshness';
 interface Props {
   vehicleId: string;
   position: CarPosition;
-  /** A map with no streets never calls itself live. */
+  /** Without map tiles the badge always says "last known". */
   tiles?: boolean;
 }
 

@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {space, type Tone} from '../../theme';
 import {Button} from '../Button';
@@ -11,9 +10,7 @@ interface Props {
   tone?: Tone;
   title: string;
   body: string;
-  action?: {label: string; onPress(): void; icon?: IconName; pending?: boolean};
-  /** Replaces the drawn scene. */
-  art?: ReactNode;
+  action?: {label: string; onPress(): void; icon?: IconName};
 }
 
 export function EmptyState({
@@ -22,12 +19,11 @@ export function EmptyState({
   title,
   body,
   action,
-  art = <Scene icon={icon} tone={tone} />,
 }: Props) {
   return (
     <View style={styles.state}>
       <Lead title={title} body={body}>
-        {art}
+        <Scene icon={icon} tone={tone} />
       </Lead>
       {action && <Button {...action} style={styles.action} />}
     </View>

@@ -12,7 +12,7 @@ interface Props {
   children?: ReactNode;
 }
 
-/** What a page has to say, above its cards. */
+/** A centred picture, title and sentence. */
 export function Lead({title, body, grow, children}: Props) {
   return (
     <View style={[styles.lead, grow && styles.grow]}>

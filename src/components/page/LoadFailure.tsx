@@ -1,4 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
+import {useSession} from '../../hooks/useSession';
 import {errorText} from '../../i18n/errorText';
 import {toFailure} from '../../store/failure';
 import {EmptyState} from './EmptyState';
@@ -11,8 +13,26 @@ export function LoadFailure({
   onRetry(): void;
 }) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
+  const expired = useSession().status === 'expired';
+  const offline = toFailure(error).code === 'unreachable';
+
+  if (expired && !offline) {
+    return (
+      <EmptyState
+        icon="account-clock"
+        tone="caution"
+        title={t('home.expired.title')}
+        body={t('common.expiredBody')}
+        action={{
+          label: t('home.expired.fix'),
+          onPress: () => navigation.navigate('SignIn'),
+        }}
+      />
+    );
+  }
   const action = {label: t('common.retry'), onPress: onRetry};
-  return toFailure(error).code === 'unreachable' ? (
+  return offline ? (
     <EmptyState
       icon="wifi-off"
       tone="neutral"

@@ -2,16 +2,21 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, Ellipse, G, Path, Rect} from 'react-native-svg';
 import {useTheme, type Tone} from '../../theme';
 import {Icon, type IconName} from '../Icon';
+import {useShortScreen} from '../useShortScreen';
 
 const [WIDTH, HEIGHT] = [220, 150];
 
 /** A road sign that carries an icon, in a small landscape. */
 export function Scene({icon, tone}: {icon: IconName; tone: Tone}) {
   const {colors, tones} = useTheme();
+  const scale = useShortScreen() ? 0.72 : 1;
   const land = tones[tone === 'neutral' ? tone : 'accent'];
   return (
-    <View aria-hidden style={styles.scene}>
-      <Svg width={WIDTH} height={HEIGHT}>
+    <View aria-hidden>
+      <Svg
+        width={WIDTH * scale}
+        height={HEIGHT * scale}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
         <Path d="M58.5 134a76 76 0 1 1 103 0z" fill={land.tint} />
         <G fill={colors.border}>
           <Path d="M14 62a8 8 0 0 1 3-15.4 12 12 0 0 1 23-1.5 8.5 8.5 0 0 1 3 16.9z" />
@@ -36,14 +41,13 @@ export function Scene({icon, tone}: {icon: IconName; tone: Tone}) {
           strokeWidth={3}
         />
       </Svg>
-      <View style={styles.icon}>
-        <Icon name={icon} tone={tone} size={34} />
+      <View style={[styles.icon, {top: 47 * scale}]}>
+        <Icon name={icon} tone={tone} size={34 * scale} />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  scene: {width: WIDTH, height: HEIGHT},
-  icon: {position: 'absolute', left: 93, top: 47},
+  icon: {position: 'absolute', alignSelf: 'center'},
 });

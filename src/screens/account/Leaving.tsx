@@ -13,7 +13,7 @@ import type {Car} from '../../store/cars/carsSlice';
 const useAnyCar = (test: (car: Car) => unknown) =>
   useAppSelector(({cars}) => Object.values(cars).some(test));
 
-/** The two ways out, each after a warning of what it costs. */
+/** Signing out and deleting the account, each after a confirmation. */
 export function Leaving() {
   const {t} = useTranslation();
   const confirm = useConfirm();

@@ -1,4 +1,4 @@
-import {RETENTION_DAYS, type EventFilter} from '@fobless/protocol';
+import {RETENTION_DAYS} from '@fobless/protocol';
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -15,16 +15,14 @@ import {usePages} from '../../hooks/usePages';
 import {useVehicle} from '../../hooks/useVehicle';
 import type {TabRoutes} from '../../navigation/routes';
 import {
+  FILTERS,
+  MOST_COUNTED,
   useEventsInfiniteQuery,
   useMarkAllReadMutation,
   useUnreadQuery,
 } from '../../store/api/eventApi';
 import {space} from '../../theme';
 import {EventRow} from './EventRow';
-
-const FILTERS: EventFilter[] = ['alerts', 'routine', 'all'];
-/** The server stops counting here. */
-const MOST_COUNTED = 100;
 
 type Props = BottomTabScreenProps<TabRoutes, 'Alerts'>;
 

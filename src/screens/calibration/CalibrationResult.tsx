@@ -51,7 +51,7 @@ export function CalibrationResult({vehicle, onUndone}: Props) {
       {!vehicle.proximityEnabled && (
         <Notice
           tone="caution"
-          icon="walk"
+          icon="key-wireless"
           title={t('home.key.passive_off.title')}
           body={t('calibration.passiveOffBody')}
           action={{

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Fact} from '../../components/map/Fact';
+import {MapCard} from '../../components/map/MapCard';
 import {
   compassPoint,
   coordinatesText,
@@ -47,16 +48,29 @@ export function Directions({vehicleId, car}: Props) {
   const {t} = useTranslation();
   const phone = usePhonePosition();
   const way = phone.position && wayToCar(phone.position, car);
+  const coordinates = (
+    <Fact label={t('map.coordinates')} value={coordinatesText(car)} />
+  );
+
+  // The dial has nothing to point from, but the map still shows where the car is.
+  if (phone.status === 'no_permission' || phone.status === 'failed') {
+    return (
+      <>
+        <PhoneNotice status={phone.status} />
+        <MapCard vehicleId={vehicleId} />
+        {coordinates}
+      </>
+    );
+  }
   return (
     <>
-      <PhoneNotice status={phone.status} />
       <View style={styles.middle}>
         <PositionBadge vehicleId={vehicleId} position={car} />
         <Dial way={way} />
         {way && <WayInWords {...way} />}
         {phone.status === 'locating' && <Locating />}
       </View>
-      <Fact label={t('map.coordinates')} value={coordinatesText(car)} />
+      {coordinates}
     </>
   );
 }

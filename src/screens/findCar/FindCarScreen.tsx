@@ -1,7 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {NoPosition} from '../../components/map/NoPosition';
 import {Screen} from '../../components/page/Screen';
-import {useCarState} from '../../hooks/useCarState';
+import {useCarMotion} from '../../hooks/useCarState';
 import {useVehicle} from '../../hooks/useVehicle';
 import {Directions} from './Directions';
 import {SignalButton} from './SignalButton';
@@ -9,7 +9,7 @@ import {SignalButton} from './SignalButton';
 export function FindCarScreen() {
   const {t} = useTranslation();
   const {id, nickname} = useVehicle();
-  const position = useCarState(id, state => state?.position);
+  const position = useCarMotion(id, state => state?.position);
   return (
     <Screen
       title={t('findCar.title')}

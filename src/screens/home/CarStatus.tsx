@@ -10,12 +10,12 @@ import {summarize} from '../../store/cars/summarize';
 import {LinkChips} from './LinkChips';
 import {StatusLine} from './StatusLine';
 
-/** The header, words, commands and tab bar. The drawing takes the height that they leave. */
+/** The height of everything else that has to be in view. The car is drawn in what is left. */
 const AROUND_CAR = 548;
 const DRAWN_FOR = 812;
 const CAR_HEIGHT = {min: 84, scrolling: 120, max: 200};
 
-/** `spare` is further height to leave, for notices. */
+/** `spare` is the height that notices take from the car. */
 export function CarStatus({spare}: {spare: number}) {
   const {t} = useTranslation();
   const {id} = useVehicle();

@@ -3,6 +3,7 @@ import type {StackNavigationProp} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {IconButton} from '../../components/IconButton';
+import {MapCard} from '../../components/map/MapCard';
 import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/page/Screen';
 import {useAppDispatch} from '../../hooks/useStore';
@@ -13,7 +14,6 @@ import {space} from '../../theme';
 import {CarStatus} from './CarStatus';
 import {CommandGrid} from './CommandGrid';
 import {LockControl} from './LockControl';
-import {MapCard} from './MapCard';
 import {RecentActivity} from './RecentActivity';
 import {StatCards} from './StatCards';
 import {useHomeNotices} from './useHomeNotices';
@@ -52,10 +52,7 @@ export function HomeScreen() {
       {others.map(notice => (
         <Notice key={notice.title} {...notice} />
       ))}
-      <MapCard
-        vehicleId={vehicle.id}
-        onPress={() => navigation.navigate('Tabs', {screen: 'Map'})}
-      />
+      <MapCard vehicleId={vehicle.id} />
       <StatCards />
       <RecentActivity />
     </Screen>

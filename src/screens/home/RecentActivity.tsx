@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Card} from '../../components/Card';
 import {EVENT_LOOKS} from '../../components/eventLooks';
+import {Notice} from '../../components/Notice';
 import {Row} from '../../components/rows/Row';
 import {Section} from '../../components/rows/Section';
 import {SectionHeading} from '../../components/rows/SectionHeading';
@@ -12,6 +13,7 @@ import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {useOpenEvent} from '../../hooks/useOpenEvent';
 import {useVehicle} from '../../hooks/useVehicle';
+import {errorText} from '../../i18n/errorText';
 import {useRecentEventsQuery} from '../../store/api/eventApi';
 
 function Events() {
@@ -19,18 +21,33 @@ function Events() {
   const format = useFormat();
   const now = useNow(60_000);
   const open = useOpenEvent();
-  const {currentData: events, error} = useRecentEventsQuery({
+  const {
+    currentData: events,
+    error,
+    refetch,
+  } = useRecentEventsQuery({
     vehicleId: useVehicle().id,
   });
 
   if (!events && !error) {
     return <SkeletonList rows={2} height={64} />;
   }
-  if (!events?.length) {
+  if (!events) {
+    return (
+      <Notice
+        tone="neutral"
+        icon="cloud-off-outline"
+        title={t('common.loadFailed')}
+        body={errorText(t, error)}
+        action={{label: t('common.retry'), onPress: refetch}}
+      />
+    );
+  }
+  if (events.length === 0) {
     return (
       <Card>
         <Text center variant="caption" tone="neutral">
-          {t(events ? 'home.activity.empty' : 'home.activity.failed')}
+          {t('home.activity.empty')}
         </Text>
       </Card>
     );

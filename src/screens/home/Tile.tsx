@@ -6,6 +6,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {makeStyles, radius, space, useTheme, type Tone} from '../../theme';
 
+/** How far the button extends beneath the detail text. */
 const REACH = 28;
 
 interface Props extends Omit<ComponentProps<typeof Touchable>, 'style'> {
@@ -82,7 +83,7 @@ const useStyles = makeStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.card,
   },
-  // The detail is no part of the button's name, so it stands outside, and the target reaches under it.
+  // The detail lies outside the button, to keep it out of its spoken name, yet a tap on it counts.
   button: {
     flexGrow: 1,
     alignItems: 'center',

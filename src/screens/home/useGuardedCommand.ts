@@ -43,7 +43,7 @@ export function useGuardedCommand(type: CommandType) {
     confirmLabel: t(`commands.confirm.${name}.label`),
   });
 
-  /** No warning about fumes ahead of a refusal that is certain. */
+  /** A start that the car would certainly refuse is refused here, without the question. */
   function mayStart() {
     if (inContact && startRefusal) {
       return refuse(t(`commands.errors.${startRefusal}`));

@@ -12,7 +12,7 @@ import {useKeyNotice, type HomeNotice} from './useKeyNotice';
 
 type Candidates = (HomeNotice | false | null)[];
 
-/** What Home has to tell besides the car's state. One at most leads, so that the commands stay in view. */
+/** Home's notices. At most one stands above the car, so that the commands stay in view. */
 export function useHomeNotices() {
   const {t} = useTranslation();
   const navigation = useNavigation();
@@ -70,12 +70,22 @@ export function useHomeNotices() {
       },
     },
     waiting && {
-      tone: 'neutral',
+      tone: 'caution',
       icon: 'car-clock',
       title: t('waiting.title'),
       body: t('waiting.body'),
     },
     byChoice && keyNotice,
+    permissions.statuses.notifications !== 'granted' && {
+      tone: 'caution',
+      icon: 'bell-off',
+      title: t('home.notifications.title'),
+      body: t('home.notifications.body'),
+      action: {
+        label: t('home.notifications.fix'),
+        onPress: () => permissions.allow('notifications'),
+      },
+    },
     uncalibrated &&
       (readiness === 'ready' || readiness === 'background') && {
         icon: 'signal-distance-variant',
@@ -87,16 +97,6 @@ export function useHomeNotices() {
         },
         onDismiss: () => dispatch(calibrationDeclined(id)),
       },
-    permissions.statuses.notifications !== 'granted' && {
-      tone: 'caution',
-      icon: 'bell-off',
-      title: t('home.notifications.title'),
-      body: t('home.notifications.body'),
-      action: {
-        label: t('home.notifications.fix'),
-        onPress: () => permissions.allow('notifications'),
-      },
-    },
   ];
 
   const [leading, ...rest] = pressing.filter(notice => !!notice);

@@ -13,7 +13,7 @@ const LOOKS = {
   not_recognised: {icon: 'key-alert', tone: 'danger'},
   permission: {icon: 'bluetooth-off', tone: 'caution'},
   bluetooth_off: {icon: 'bluetooth-off', tone: 'caution'},
-  passive_off: {icon: 'walk', tone: 'neutral'},
+  passive_off: {icon: 'key-wireless', tone: 'neutral'},
   background: {icon: 'cellphone-lock', tone: 'caution'},
 } as const;
 

@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {Fact} from '../../components/map/Fact';
 import {coordinatesText, type CarPosition} from '../../components/map/position';
-import {useCarState} from '../../hooks/useCarState';
+import {useCarMotion} from '../../hooks/useCarState';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
 import {useVehicle} from '../../hooks/useVehicle';
@@ -13,7 +13,7 @@ export function LiveDetails({car}: {car: CarPosition}) {
   const format = useFormat();
   const navigation = useNavigation();
   const now = useNow(1000);
-  const contactAt = useCarState(useVehicle().id, state => state?.updatedAt);
+  const contactAt = useCarMotion(useVehicle().id, state => state?.updatedAt);
   return (
     <>
       <Fact label={t('map.lastFix')} value={format.ago(car.fixAt, now)} />

@@ -4,7 +4,7 @@ import {CarMarker} from '../../components/map/CarMarker';
 import {PhoneDot} from '../../components/map/PhoneDot';
 import {headingOf, type CarPosition} from '../../components/map/position';
 import {useFreshness} from '../../components/map/useFreshness';
-import {useCarState} from '../../hooks/useCarState';
+import {useCarMotion} from '../../hooks/useCarState';
 import {useVehicle} from '../../hooks/useVehicle';
 import {useGlide} from './useGlide';
 
@@ -17,7 +17,7 @@ const PHONE_DOT = <PhoneDot />;
 
 export function LiveMarkers({car, phone, ...control}: Props) {
   const {id} = useVehicle();
-  const heading = useCarState(id, headingOf);
+  const heading = useCarMotion(id, headingOf);
   const {current} = useFreshness(id, car);
   const at = useGlide(car, control.camera.durationMs);
   const view = (

@@ -13,7 +13,7 @@ import {PositionBadge} from '../../components/map/PositionBadge';
 import {StillUpdating} from '../../components/map/StillUpdating';
 import {useFreshness} from '../../components/map/useFreshness';
 import {Text} from '../../components/Text';
-import {useCarState} from '../../hooks/useCarState';
+import {useCarMotion} from '../../hooks/useCarState';
 import {useFormat} from '../../hooks/useFormat';
 import {useVehicle} from '../../hooks/useVehicle';
 import {space} from '../../theme';
@@ -28,7 +28,7 @@ export function LiveSummary({car, phone, tiles}: Props) {
   const {t} = useTranslation();
   const format = useFormat();
   const {id, nickname} = useVehicle();
-  const heading = useCarState(id, headingOf);
+  const heading = useCarMotion(id, headingOf);
   const {current} = useFreshness(id, car);
   return (
     <>

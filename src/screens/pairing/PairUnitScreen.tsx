@@ -36,7 +36,7 @@ export function PairUnitScreen({
   });
 
   const open = (vehicle: Vehicle) => navigation.reset(vehicleStack(vehicle));
-  // A further phone skips Vehicle Setup, which is where a first one is asked.
+  // Vehicle Setup asks for the permissions. A second phone skips it, so it is asked here.
   const onPaired = (vehicle: Vehicle) =>
     vehicle.setupDone && pocket.anyOpen ? setJoined(vehicle) : open(vehicle);
 

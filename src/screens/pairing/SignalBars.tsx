@@ -9,7 +9,7 @@ export const strengthOf = (rssi: number): keyof typeof FROM =>
   'weak';
 
 /** Decorative: the text beside it gives the strength. */
-export function SignalBars({rssi}: {rssi: number | null}) {
+export function SignalBars({rssi}: {rssi: number}) {
   const styles = useStyles();
   return (
     <View aria-hidden style={styles.bars}>
@@ -19,7 +19,7 @@ export function SignalBars({rssi}: {rssi: number | null}) {
           style={[
             styles.bar,
             {height: 6 + 4 * index},
-            rssi !== null && rssi >= from && styles.lit,
+            rssi >= from && styles.lit,
           ]}
         />
       ))}

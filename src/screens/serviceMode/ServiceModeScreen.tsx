@@ -17,8 +17,8 @@ import {useServiceEnd} from './useServiceEnd';
 import {useServiceSwitch} from './useServiceSwitch';
 
 const PAUSED = [
-  ['passiveEntry', 'walk'],
-  ['remoteStart', 'engine'],
+  ['passiveEntry', 'key-wireless'],
+  ['remoteStart', 'power'],
   ['tow', 'tow-truck'],
 ] as const;
 

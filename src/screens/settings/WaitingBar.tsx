@@ -4,7 +4,7 @@ import {IconDisc} from '../../components/IconDisc';
 import {Text} from '../../components/Text';
 import {space} from '../../theme';
 
-/** It can stay for days, so it leaves the page its room however large the text. */
+/** The bar can stay for days, so large text may not let it crowd out the page. */
 const MOST_GROWTH = 1.15;
 
 /** Takes the Save button's place, where it is seen however far the page is scrolled. */

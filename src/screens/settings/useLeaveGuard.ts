@@ -14,9 +14,8 @@ import {
 const shownIn = ({routes, index}: NavigationState) => routes[index]?.name;
 
 /**
- * Asks about unsaved edits on the way back, on the way to another tab, where a
- * flipped switch would be taken to be in force, and before pairing, which ends
- * on fresh tabs.
+ * Also asks about unsaved changes on a switch of tabs, or the owner would think
+ * them in force, and before pairing, which ends by closing this screen.
  */
 export function useLeaveGuard(unsaved: boolean, discard: () => void): void {
   const mayDiscard = useDiscardQuestion();

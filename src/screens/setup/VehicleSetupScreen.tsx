@@ -20,7 +20,7 @@ import {useSetupForm} from './useSetupForm';
 export function VehicleSetupScreen() {
   const {t} = useTranslation();
   const {unitSerial} = useVehicle();
-  const {form, failure, willAsk} = useSetupForm();
+  const {form, lacksKey, failure, willAsk} = useSetupForm();
   return (
     <Screen title={t('setup.title')}>
       <Notice
@@ -33,9 +33,9 @@ export function VehicleSetupScreen() {
         <NicknameField />
         <PlateField />
         <PhoneField name="sosPhone" />
-        <Section>
+        <Section note={lacksKey ? t('settings.needsKey') : undefined}>
           <SpeedLimitRow />
-          <PassiveEntryRow />
+          {!lacksKey && <PassiveEntryRow />}
         </Section>
       </FormikProvider>
       {willAsk && (
@@ -46,7 +46,7 @@ export function VehicleSetupScreen() {
         />
       )}
       {failure ? <FieldError text={failure} /> : null}
-      {/* Not pinned, so that the owner passes the reasons on the way to it. */}
+      {/* Not pinned, so that the owner scrolls past the permissions before being asked for them. */}
       <Button
         label={t('common.save')}
         pending={form.isSubmitting}

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useFormik} from 'formik';
 import {useTranslation} from 'react-i18next';
+import {useLacksKey} from '../../components/NoKeyNotice';
 import {
   fieldsOf,
   readFields,
@@ -18,6 +19,7 @@ export function useSetupForm() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const vehicle = useVehicle();
+  const lacksKey = useLacksKey(vehicle);
   const {region} = useLocale();
   const pocket = useAskInTurn(POCKET_PERMISSIONS);
   const [save, {error, isSuccess}] = useSaveSettingsMutation();
@@ -28,7 +30,11 @@ export function useSetupForm() {
     async onSubmit(fields) {
       const {settings} = readFields(fields, region, t);
       // Saved first: a system prompt may send the owner out of the app.
-      const {data: saved} = await save({vehicleId: vehicle.id, ...settings});
+      const {data: saved} = await save({
+        vehicleId: vehicle.id,
+        ...settings,
+        ...(lacksKey && {proximityEnabled: vehicle.proximityEnabled}),
+      });
       if (saved) {
         await pocket.ask();
         navigation.reset(vehicleStack(saved));
@@ -39,6 +45,7 @@ export function useSetupForm() {
 
   return {
     form,
+    lacksKey,
     failure: error && errorText(t, error),
     willAsk: pocket.anyOpen || pocket.asking,
   };

@@ -1,15 +1,13 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Car} from '../../components/car/Car';
 import {Text} from '../../components/Text';
+import {useShortScreen} from '../../components/useShortScreen';
 import {space} from '../../theme';
-
-/** Below this height, the car would push the form off the screen. */
-const ROOM_FOR_CAR = 740;
 
 export function Welcome() {
   const {t} = useTranslation();
-  const roomy = useWindowDimensions().height >= ROOM_FOR_CAR;
+  const roomy = !useShortScreen();
   return (
     <View style={styles.welcome}>
       {roomy && <Car state={{locked: false}} height={150} />}

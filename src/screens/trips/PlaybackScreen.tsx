@@ -1,10 +1,10 @@
 import type {StackScreenProps} from '@react-navigation/stack';
 import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
+import {MapSkeleton} from '../../components/map/MapSkeleton';
 import {EmptyState} from '../../components/page/EmptyState';
 import {LoadFailure} from '../../components/page/LoadFailure';
 import {Screen} from '../../components/page/Screen';
-import {SkeletonList} from '../../components/SkeletonList';
 import {useVehicle} from '../../hooks/useVehicle';
 import type {StackRoutes} from '../../navigation/routes';
 import {useTripPointsQuery, useTripQuery} from '../../store/api/tripApi';
@@ -55,7 +55,7 @@ export function PlaybackScreen({
       ) : error ? (
         <LoadFailure error={error} onRetry={retry} />
       ) : (
-        <SkeletonList rows={2} height={220} />
+        <MapSkeleton />
       )}
     </Screen>
   );

@@ -1,10 +1,12 @@
 import {RETENTION_DAYS} from '@fobless/protocol';
 import {useTranslation} from 'react-i18next';
 import {HistoryList} from '../../components/HistoryList';
+import {Loading} from '../../components/Loading';
+import {SummarySkeleton} from '../../components/map/SummarySkeleton';
 import {EmptyState} from '../../components/page/EmptyState';
 import {LoadFailure} from '../../components/page/LoadFailure';
 import {Screen} from '../../components/page/Screen';
-import {SkeletonList} from '../../components/SkeletonList';
+import {Skeleton} from '../../components/Skeleton';
 import {usePages} from '../../hooks/usePages';
 import {useVehicle} from '../../hooks/useVehicle';
 import {useTripsInfiniteQuery} from '../../store/api/tripApi';
@@ -45,7 +47,12 @@ export function TripsScreen() {
           body={t('trips.emptyBody', {days: RETENTION_DAYS})}
         />
       ) : (
-        <SkeletonList rows={3} height={160} />
+        <Loading>
+          <Skeleton width={96} height={20} />
+          <SummarySkeleton />
+          <SummarySkeleton />
+          <SummarySkeleton />
+        </Loading>
       )}
     </Screen>
   );

@@ -1,22 +1,19 @@
+import {useNavigation} from '@react-navigation/native';
 import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {Card} from '../../components/Card';
-import {Icon} from '../../components/Icon';
-import {IconDisc} from '../../components/IconDisc';
-import {AppMap} from '../../components/map/AppMap';
-import {CarMarker} from '../../components/map/CarMarker';
-import {frameOn} from '../../components/map/frames';
-import {
-  coordinatesText,
-  headingOf,
-  type CarPosition,
-} from '../../components/map/position';
-import {PositionBadge} from '../../components/map/PositionBadge';
-import {StillUpdating} from '../../components/map/StillUpdating';
-import {Text} from '../../components/Text';
-import {useCarState} from '../../hooks/useCarState';
+import {useCarMotion} from '../../hooks/useCarState';
 import {makeStyles, space} from '../../theme';
+import {Card} from '../Card';
+import {Icon} from '../Icon';
+import {IconDisc} from '../IconDisc';
+import {Text} from '../Text';
+import {AppMap} from './AppMap';
+import {CarMarker} from './CarMarker';
+import {frameOn} from './frames';
+import {coordinatesText, headingOf, type CarPosition} from './position';
+import {PositionBadge} from './PositionBadge';
+import {StillUpdating} from './StillUpdating';
 
 const ZOOM = 15;
 const PADDING = {top: 0, right: 0, bottom: 0, left: 0};
@@ -29,7 +26,7 @@ interface PlaceProps {
 function Place({vehicleId, position}: PlaceProps) {
   const {t} = useTranslation();
   const styles = useStyles();
-  const heading = useCarState(vehicleId, headingOf);
+  const heading = useCarMotion(vehicleId, headingOf);
   const [tiles, setTiles] = useState(true);
   const {lat, lon} = position;
   const camera = useMemo(
@@ -67,18 +64,16 @@ function Place({vehicleId, position}: PlaceProps) {
   );
 }
 
-interface Props {
-  vehicleId: string;
-  onPress(): void;
-}
-
-/** It reads the position itself, so that a fix draws nothing around it again. */
-export function MapCard({vehicleId, onPress}: Props) {
+/** Leads to the live map. It reads the position itself, so that a new fix draws only this card again. */
+export function MapCard({vehicleId}: {vehicleId: string}) {
+  const navigation = useNavigation();
   const {t} = useTranslation();
   const styles = useStyles();
-  const position = useCarState(vehicleId, state => state?.position);
+  const position = useCarMotion(vehicleId, state => state?.position);
   return (
-    <Card onPress={onPress} style={styles.card}>
+    <Card
+      onPress={() => navigation.navigate('Tabs', {screen: 'Map'}, {pop: true})}
+      style={styles.card}>
       {position ? (
         <Place vehicleId={vehicleId} position={position} />
       ) : (
