@@ -2,12 +2,25 @@ import type {VehicleState} from '@fobless/protocol';
 import {sql} from 'kysely';
 import {Routine} from '../batching/Routine';
 import type {Context} from '../context';
+import type {Db} from '../database/database';
 
 const TICK_MS = 100;
 /** A state in which only the position moved is written within about this time. */
 const MOVEMENT_DELAY_MS = 10_000;
 const MIN_BATCH = 20;
 const MAX_BATCH = 1000;
+
+const storeStates = (db: Db, states: VehicleState[]) =>
+  sql`
+    insert into vehicle_states as stored (vehicle_id, epoch, seq, state)
+    select vehicles.id, (state->>'epoch')::integer, (state->>'seq')::bigint, state
+    from json_array_elements(${JSON.stringify(states)}) as state
+    join vehicles on vehicles.id = (state->>'vehicleId')::uuid
+    order by vehicles.id
+    on conflict (vehicle_id) do update
+      set epoch = excluded.epoch, seq = excluded.seq, state = excluded.state
+      where (excluded.epoch, excluded.seq) > (stored.epoch, stored.seq)
+  `.execute(db);
 
 /** Writes each vehicle's latest state behind, in batches. */
 export class StateWriter {
@@ -52,16 +65,12 @@ export class StateWriter {
     if (states.length === 0) {
       return;
     }
-    await sql`
-      insert into vehicle_states as stored (vehicle_id, epoch, seq, state)
-      select vehicles.id, (state->>'epoch')::integer, (state->>'seq')::bigint, state
-      from json_array_elements(${JSON.stringify(states)}) as state
-      join vehicles on vehicles.id = (state->>'vehicleId')::uuid
-      order by vehicles.id
-      on conflict (vehicle_id) do update
-        set epoch = excluded.epoch, seq = excluded.seq, state = excluded.state
-        where (excluded.epoch, excluded.seq) > (stored.epoch, stored.seq)
-    `.execute(this.context.db);
+    try {
+      await storeStates(this.context.db, states);
+    } catch (error) {
+      urgent.forEach(vehicleId => this.hurry(vehicleId));
+      throw error;
+    }
     for (const state of states) {
       const latest = this.unwritten.get(state.vehicleId);
       this.unwritten.delete(state.vehicleId);
