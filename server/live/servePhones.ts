@@ -39,6 +39,8 @@ export function servePhones(
     transports: ['websocket'],
     serveClient: false,
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    // Ends upgrades to other paths. A unit's is answered at once, so the usual second only delays a stop.
+    destroyUpgradeTimeout: 50,
     allowRequest: (_request, answer) => answer(null, !stopping),
   });
   const phones = io.sockets.sockets;
