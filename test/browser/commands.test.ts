@@ -29,7 +29,7 @@ test('acceptance 6: out of range, Arm goes through the cloud from pending to ack
 });
 
 test('acceptance 7: Lock times out when the unit does not answer', async () => {
-  const preview = await openAsOwner({passiveEntry: false});
+  const preview = await openAsOwner();
   await preview.tap('Unlock');
   await preview.panel.carIs('Unlocked');
   await preview.panel.set('Answers commands', false);
