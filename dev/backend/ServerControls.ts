@@ -20,7 +20,7 @@ export interface ServerControls {
   knowsUnit(unit: UnitLabel): Promise<boolean>;
   /** Takes the units off their accounts, and makes the test login work again. */
   startOver(serials: string[]): Promise<void>;
-  expireSession(token: string): Promise<void>;
+  expireSessions(accountId: string): Promise<void>;
   mails(): Promise<SentMail[]>;
 }
 

@@ -2,7 +2,6 @@ import {toBase64} from '@fobless/protocol';
 import {
   createAccount,
   expireSessions,
-  findSession,
   freeUnit,
   mintUnits,
   type Server,
@@ -38,12 +37,7 @@ export const controlsOf = (
     await createAccount(context, TEST_LOGIN);
   },
 
-  async expireSession(token) {
-    const session = await findSession(context.db, token);
-    if (session) {
-      await expireSessions(context.db, session.accountId);
-    }
-  },
+  expireSessions: accountId => expireSessions(context.db, accountId),
 
   mails: async () => inbox.mails.map(({html: _, ...mail}) => mail),
 });

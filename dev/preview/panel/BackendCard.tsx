@@ -2,7 +2,7 @@ import {Button} from '../parts/Button';
 import {Card} from '../parts/Card';
 import {ChoiceRow} from '../parts/Choice';
 import {Row} from '../parts/Row';
-import {usePolled, useValue} from '../parts/useValue';
+import {usePolled} from '../parts/useValue';
 import type {Scene} from '../world/World';
 
 const SCRIPTED = [
@@ -16,7 +16,7 @@ const SAMPLE_HISTORY = {trips: 40, alerts: 60};
 export function BackendCard({world: {backend}, car, handset}: Scene) {
   const {cloud} = backend;
   const memory = typeof cloud === 'string' ? null : cloud;
-  const token = useValue(handset.phone.sessionVault.token);
+  const accountId = usePolled(() => handset.accountId());
   const vehicleId = usePolled(() => handset.vehicleIdOf(car.serial));
 
   return (
@@ -55,8 +55,8 @@ export function BackendCard({world: {backend}, car, handset}: Scene) {
         <Button
           label="Expire the session"
           icon="timer-sand-complete"
-          disabled={!token}
-          onPress={() => token && backend.expireSession(token)}
+          disabled={!accountId}
+          onPress={() => accountId && backend.expireSessions(accountId)}
         />
         {memory && (
           <Button

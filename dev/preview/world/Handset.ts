@@ -43,6 +43,11 @@ export class Handset {
     this.phone.links.open(url);
   }
 
+  /** The account that the running app is signed in to, if any. */
+  accountId(): string | null {
+    return this.app?.runtime.store.getState().session.user?.id ?? null;
+  }
+
   /** The vehicle that the running app knows this unit by, if any. */
   vehicleIdOf(serial: string): string | null {
     const vehicles = this.app?.runtime.store.getState().vehicles.all;

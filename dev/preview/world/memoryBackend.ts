@@ -37,6 +37,6 @@ export function memoryBackend(disk: Disk): Backend {
     },
     knowsUnit: async () => true,
     startOver: async () => {},
-    expireSession: async () => api.expireSessions(),
+    expireSessions: async () => api.expireSessions(),
   };
 }

@@ -20,5 +20,5 @@ export const serverBackend = (url: string): Backend => ({
   mintUnit: () => control('mintUnit'),
   knowsUnit: unit => control('knowsUnit', unit),
   startOver: serials => control('startOver', serials),
-  expireSession: token => control('expireSession', token),
+  expireSessions: accountId => control('expireSessions', accountId),
 });
