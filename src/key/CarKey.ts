@@ -1,6 +1,12 @@
-import {dateSnapshot, type Command, type CommandType} from '@fobless/protocol';
+import {
+  dateSnapshot,
+  type Channel,
+  type Command,
+  type CommandType,
+} from '@fobless/protocol';
 import {BluetoothChannel} from './BluetoothChannel';
 import {CarLink} from './CarLink';
+import {channelFor} from './channelFor';
 import {CloudChannel} from './CloudChannel';
 import type {UnitFrame} from './Conversation';
 import {answered, newOrder, type Order, type Outcome} from './Order';
@@ -73,13 +79,13 @@ export class CarKey {
       id: order.id,
       vehicleId: this.settings.vehicleId,
       type,
-      channel: this.link.conversation ? 'ble' : 'cloud',
+      channel: channelFor(this.link.status),
       status: 'pending',
       createdAt: clock.now(),
       ackAt: null,
       error: null,
     };
-    const delivery = this.deliver(order);
+    const delivery = this.deliver(order, pending.channel);
     this.handlers.report({kind: 'command', command: pending});
     const outcome = await delivery;
     if (outcome.status === 'acked' && outcome.channel === 'ble') {
@@ -105,10 +111,12 @@ export class CarKey {
     this.link.close();
   }
 
-  /** Bluetooth when connected, and the cloud otherwise. */
-  private async deliver(order: Order<CommandType>): Promise<Outcome> {
+  private async deliver(
+    order: Order<CommandType>,
+    channel: Channel,
+  ): Promise<Outcome> {
     this.bluetooth.supersede(order.cmd);
-    if (this.link.conversation) {
+    if (channel === 'ble') {
       return this.bluetooth.send(order, () => this.tryCloudToo(order));
     }
     if (

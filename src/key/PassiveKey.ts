@@ -54,16 +54,18 @@ export class PassiveKey {
       this.engine.onCar(frame.state, now);
     }
     this.unanswered = frame.nonce;
-    // A reading that is slow to come must not make the unit think that the phone has gone.
     if (frame.type === 'heartbeat' && !this.measuring) {
       void this.measure();
-    } else {
+    } else if (frame.type === 'heartbeat' || frame.type === 'greeting') {
+      // A reading that is slow to come must not make the unit think that the phone has gone.
       this.answer();
     }
   }
 
+  /** Answers at once, so that the unit hears of any change before the next command. */
   onCommand(type: CommandType): void {
     this.engine.onCommand(type, this.services.clock.uptime());
+    this.answer();
   }
 
   onDrop(): void {

@@ -1,6 +1,6 @@
-/** The session token in secure storage. A rejection never means "signed out". */
+/** The session, as text that holds its token, in secure storage. A rejection never means "signed out". */
 export interface SessionVault {
   read(): Promise<string | null>;
-  save(token: string): Promise<void>;
+  save(session: string): Promise<void>;
   remove(): Promise<void>;
 }

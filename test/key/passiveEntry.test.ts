@@ -342,6 +342,18 @@ describe('commands by hand', () => {
     expect(bench.body.locked).toBe(false);
   });
 
+  it.each([0, 0.5])(
+    'lets Unlock straight after Lock stand, %d s into a second',
+    async offset => {
+      const phone = await ownerAtOpenCar();
+      await stay(phone, -78, 5 + offset);
+      await phone.key.send(bench.vehicleId, 'lock');
+      await phone.key.send(bench.vehicleId, 'unlock');
+      await bench.wait(30);
+      expect(bench.body.locked).toBe(false);
+    },
+  );
+
   it('takes a Lock that the unit never heard for no departure', async () => {
     const phone = await ownerAtOpenCar();
     await stay(phone, -78, 5);
