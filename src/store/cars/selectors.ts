@@ -4,6 +4,7 @@ import {
   type Channel,
   type CommandType,
 } from '@fobless/protocol';
+import {channelFor} from '../../key/channelFor';
 import {selectConnection} from '../connection/selectors';
 import type {State} from '../slices';
 import {UNKNOWN_CAR, type Car} from './carsSlice';
@@ -31,7 +32,7 @@ export function selectCloudLink(state: State, vehicleId: string): CloudLink {
 }
 
 export const selectChannel = (state: State, vehicleId: string): Channel =>
-  selectCar(state, vehicleId).link === 'connected' ? 'ble' : 'cloud';
+  channelFor(selectCar(state, vehicleId).link);
 
 type Blocker =
   'bluetooth_only' | 'key_required' | 'no_connection' | 'session_expired';
