@@ -1,6 +1,7 @@
-import {Timer, wrapDegrees, type Clock, type LatLon} from '@fobless/protocol';
+import {Timer, type Clock, type LatLon} from '@fobless/protocol';
 import type {GpsFix} from '@fobless/unit';
 import type {Disk} from '../standins/Disk';
+import {displaced} from '../standins/displaced';
 import {Observable} from '../standins/Observable';
 import type {CarBody} from './CarBody';
 
@@ -10,17 +11,15 @@ export interface DriveFix extends GpsFix {
 }
 
 const FIX_MS = 1000;
-const METRES_PER_DEGREE = 111_195;
 
 /** Where the car is, and the receiver that reports it once a second. */
 export class CarMotion {
   readonly place: Observable<LatLon>;
-  /** A steady speed along `headingDeg`. With the engine off, the car is being towed. */
+  /** A steady speed eastwards. With the engine off, the car is being towed. */
   readonly speedKmh = new Observable(0);
   readonly gpsOn = new Observable(true);
   /** How much of a drive has been played, 0 to 1, or null when none is playing. */
   readonly progress = new Observable<number | null>(null);
-  headingDeg = 90;
   onFix = (_fix: GpsFix): void => {};
   private readonly timer;
   private drive: {
@@ -110,15 +109,8 @@ export class CarMotion {
     }
     const speedKmh = this.speedKmh.get();
     if (speedKmh > 0) {
-      const {lat, lon} = this.place.get();
-      const degrees = speedKmh / 3.6 / METRES_PER_DEGREE;
-      const heading = (this.headingDeg * Math.PI) / 180;
-      this.moveTo({
-        lat: lat + degrees * Math.cos(heading),
-        lon: wrapDegrees(
-          lon + (degrees * Math.sin(heading)) / Math.cos((lat * Math.PI) / 180),
-        ),
-      });
+      const metres = speedKmh / 3.6;
+      this.moveTo(displaced(this.place.get(), 0, metres));
     }
     this.report({...this.place.get(), speedKmh, hdop: 0.9});
   }

@@ -1,4 +1,5 @@
 import type {LatLon} from '@fobless/protocol';
+import {displaced} from '../standins/displaced';
 
 export const PARKING_PLACE: LatLon = {lat: 48, lon: 11};
 
@@ -8,7 +9,6 @@ export type Spot = readonly [x: number, y: number];
 /** The drawn land reaches this far from the parking place each way. */
 export const EXTENT_M = 2400;
 
-const METRES_PER_DEGREE = 111_195;
 const TURN = 0.2;
 
 /** Bends and turns the plan, so that the town looks grown and not ruled. */
@@ -17,11 +17,7 @@ export function place([x, y]: Spot): LatLon {
   const bentY = y + 30 * Math.sin(x / 260);
   const east = bentX * Math.cos(TURN) - bentY * Math.sin(TURN);
   const north = bentX * Math.sin(TURN) + bentY * Math.cos(TURN);
-  const {lat, lon} = PARKING_PLACE;
-  return {
-    lat: lat + north / METRES_PER_DEGREE,
-    lon: lon + east / METRES_PER_DEGREE / Math.cos((lat * Math.PI) / 180),
-  };
+  return displaced(PARKING_PLACE, north, east);
 }
 
 /** Spots about `stepM` apart, both ends included. */

@@ -1,15 +1,13 @@
 import type {Clock, LatLon} from '@fobless/protocol';
 import type {PhoneLocation} from '../../src/services/PhoneLocation';
+import {displaced} from '../standins/displaced';
 import type {FakePermissions} from './FakePermissions';
 
-const METRES_PER_DEGREE = 111_195;
 const FIX_INTERVAL_MS = 1000;
 
 /** Where an owner stands who is that far from the car: they always walk south. */
-export const awayFrom = (car: LatLon, metres: number): LatLon => ({
-  lat: car.lat - metres / METRES_PER_DEGREE,
-  lon: car.lon,
-});
+export const awayFrom = (car: LatLon, metres: number): LatLon =>
+  displaced(car, -metres, 0);
 
 export const fakeLocation = (
   clock: Clock,
