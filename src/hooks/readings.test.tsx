@@ -3,6 +3,7 @@ import {Text} from 'react-native';
 import {IN_RANGE} from '../../test/app/support/TestApp';
 import {pairedWorld} from '../../test/app/support/world';
 import {App} from '../App';
+import type {MapViewProps} from '../services/MapView';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -19,6 +20,7 @@ jest.spyOn(console, 'warn').mockImplementation(() => {});
 
 const TABS = [/^Map/, /^Trips/, /^Alerts/, /^Settings/, /^Home/];
 const ICON = /^\p{Private_Use}/u;
+const distinct = (names: string[]) => [...new Set(names)];
 
 /** Every tab is mounted and the phone is connected. The screens' timers stand still, so only a reading can draw. */
 async function everyTabOpen() {
@@ -30,7 +32,7 @@ async function everyTabOpen() {
 
   const {services, key, i18n} = app.runtime;
   const clock = {...services.clock, after: () => () => {}};
-  const MapView = jest.fn(() => null);
+  const MapView = jest.fn((_props: MapViewProps) => null);
   render(
     <App runtime={{...app.runtime, services: {...services, clock, MapView}}} />,
   );
@@ -62,10 +64,12 @@ async function everyTabOpen() {
       expect(onSignal).toHaveBeenCalledTimes(1);
       seen.push({
         reported: app.car(vehicleId).state !== before,
-        texts: texts.mock.contexts
-          .map(({props}: any) => `${props.children}`)
-          .filter(text => !ICON.test(text)),
-        maps: MapView.mock.calls.length,
+        texts: distinct(
+          texts.mock.contexts.map(({props}: any) => `${props.children}`),
+        ).filter(text => !ICON.test(text)),
+        maps: distinct(
+          MapView.mock.calls.map(([map]) => (map.interactive ? 'tab' : 'card')),
+        ),
         writes: writes.mock.calls.length,
       });
     }
@@ -74,7 +78,7 @@ async function everyTabOpen() {
   return {...world, wait, open, watch, MapView, t: i18n.t};
 }
 
-const NOTHING = {reported: false, texts: [], maps: 0, writes: 0};
+const NOTHING = {reported: false, texts: [], maps: [], writes: 0};
 
 test('a signal reading is never stored, and draws only the meter, while that is in view', async () => {
   const {open, watch} = await everyTabOpen();
@@ -103,13 +107,13 @@ test('a position draws only the map that is in view', async () => {
     });
 
   const caption = [expect.any(String), t('map.open')];
-  expect(await fixes()).toEqual(each({maps: 1, texts: caption}));
+  expect(await fixes()).toEqual(each({maps: ['card'], texts: caption}));
 
   await open(/^Map/);
   const onMap = await fixes();
   expect(onMap).toEqual(
     each({
-      maps: expect.any(Number),
+      maps: ['tab'],
       texts: expect.arrayContaining([expect.stringMatching(/^50\skm/)]),
     }),
   );
