@@ -1,6 +1,6 @@
 import type {Locator} from 'playwright-core';
 import {until} from '../support/until';
-import {audit, isDark} from './support/audit';
+import {audit, isDark, smallTargets} from './support/audit';
 import {allowEverything, bluetoothIs, setUp, signIn} from './support/journeys';
 import type {Preview} from './support/Preview';
 import {previewOnServer} from './support/previewOnServer';
@@ -19,7 +19,7 @@ async function firstScreens(preview: Preview, check: Check) {
   await check('Check your e-mail');
   await preview.tap('Back');
   await signIn(preview, login);
-  await check("Let's find your car");
+  await check('Let’s find your car');
   await preview.tap('Back');
   await check('No car paired yet');
   await allowEverything(preview);
@@ -86,7 +86,7 @@ async function historyScreens(preview: Preview, check: Check) {
   await check('Where it happened');
 }
 
-test('axe-core finds nothing serious on any screen or on the panel, light or dark', async () => {
+test('axe-core finds nothing serious on any screen or on the panel, light or dark, and every control of the app is 44 pt', async () => {
   const preview = await open();
   await preview.page.emulateMedia({reducedMotion: 'reduce', colorScheme: null});
   const found: string[] = [];
@@ -103,7 +103,9 @@ test('axe-core finds nothing serious on any screen or on the panel, light or dar
   }
   const check: Check = async text => {
     await preview.sees(text);
-    await inBothThemes(String(text), preview.app.locator('body'));
+    const body = preview.app.locator('body');
+    await inBothThemes(String(text), body);
+    found.push(...(await smallTargets(body)));
   };
 
   await firstScreens(preview, check);

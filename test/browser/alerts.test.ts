@@ -61,3 +61,18 @@ test('a tow reaches a phone in a pocket by notification and by mail', async () =
   await entries.filter({hasText: `Mail to ${preview.login.email}`}).waitFor();
   expect(await entries.count()).toBe(2);
 });
+
+test('a toast keeps below an urgent banner', async () => {
+  const preview = await openAsOwner();
+  const banner = preview.app.getByTestId('alert-banner');
+  await preview.panel.press('Tow');
+  await preview.sees('Possible tow · Family car');
+  await preview.tap('Arm');
+
+  const toast = preview.app
+    .getByRole('status')
+    .filter({hasText: 'Alarm armed'});
+  const toastTop = (await toast.boundingBox())!.y;
+  const {y, height} = (await banner.boundingBox())!;
+  expect(toastTop).toBeGreaterThanOrEqual(y + height);
+});

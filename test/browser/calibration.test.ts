@@ -19,5 +19,5 @@ test('a phone too weak for the usual threshold unlocks once it is calibrated', a
   await panel.walkTo(5);
   await panel.carIs('Unlocked');
   await preview.tap('Settings', 'tab');
-  await preview.sees(/this phone's own calibration/);
+  await preview.sees(/this phone’s own calibration/);
 });

@@ -23,7 +23,7 @@ test('service mode pauses passive entry, remote start and tow alerts until it is
   await standAt(preview, 25);
   await panel.set('Tilted', false);
 
-  await preview.tap('Change or end');
+  await preview.tap('End it early');
   await preview.tap('End now');
   await preview.sees('Handing the car over?');
   await preview.tap('Back');

@@ -1,5 +1,6 @@
 import axe from 'axe-core';
 import type {Locator} from 'playwright-core';
+import {TARGET} from '../../../src/theme/metrics';
 import {darkTheme} from '../../../src/theme/palette';
 
 async function runAxe(body: Locator): Promise<string[]> {
@@ -41,3 +42,25 @@ export const isDark = (body: Locator): Promise<boolean> =>
       box => getComputedStyle(box).backgroundColor === style.color,
     );
   }, darkTheme.colors.background);
+
+const CONTROLS = ['button', 'radio', 'slider', 'switch', 'tab']
+  .map(role => `[role=${role}]`)
+  .concat('input')
+  .join();
+
+/** The drawn controls that are too small for a thumb. */
+export const smallTargets = (body: Locator): Promise<string[]> =>
+  body
+    .locator(CONTROLS)
+    .evaluateAll(
+      (controls: HTMLElement[], least) =>
+        controls
+          .filter(
+            ({offsetWidth: width, offsetHeight: height}) =>
+              height > 0 && Math.min(width, height) < least,
+          )
+          .map(
+            control => `Too small: ${control.ariaLabel ?? control.innerText}`,
+          ),
+      TARGET,
+    );
