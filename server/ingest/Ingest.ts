@@ -19,7 +19,7 @@ export class Ingest {
   private readonly waiting: Delivery[] = [];
   private waitingReports = 0;
   private readonly lanes = new InFlight();
-  private timer: NodeJS.Timeout | undefined;
+  private timer: ReturnType<typeof setTimeout> | undefined;
   private stopping = false;
 
   constructor(
