@@ -24,8 +24,8 @@ export class FakeNotifier implements Notifier {
     }
   }
 
-  async clear(): Promise<void> {
-    this.tray.set([]);
+  async clear(ids?: string[]): Promise<void> {
+    this.tray.set(this.tray.get().filter(({id}) => ids && !ids.includes(id)));
   }
 
   onOpen = (listener: (link: string) => void): Stop => {

@@ -85,7 +85,7 @@ export function createNotifier(): Notifier {
       }
       return display(notification);
     },
-    clear: () => notifee.cancelDisplayedNotifications(),
+    clear: ids => notifee.cancelDisplayedNotifications(ids),
     onOpen: listener => listeners.add(listener),
   };
 }

@@ -13,8 +13,8 @@ export interface LocalNotification {
 
 export interface Notifier {
   show(notification: LocalNotification): Promise<void>;
-  /** Removes every notification shown so far. */
-  clear(): Promise<void>;
+  /** Removes these notifications, or else all. */
+  clear(ids?: string[]): Promise<void>;
   /** Gives the link of each tapped notification, including one that launched the app. */
   onOpen(listener: (link: string) => void): Stop;
 }

@@ -134,3 +134,15 @@ test("the warning's banner goes once the car has locked", async () => {
   await pass(5000);
   expect(app.state.notices).toEqual([]);
 });
+
+test("the warning's notification goes once the phone learns of the lock", async () => {
+  const {phone, car, pass, warningsAfterLeaving} = await atAnUnlockedCar();
+  car.body.set({doorOpen: true});
+  await warningsAfterLeaving();
+  expect(phone.notifier.tray.get()).toHaveLength(1);
+
+  car.body.set({doorOpen: false});
+  phone.foreground.set(true);
+  await pass(5000);
+  expect(phone.notifier.tray.get()).toEqual([]);
+});

@@ -34,6 +34,15 @@ export class NotifeeDouble extends EmitterDouble {
     this.shown.clear();
   }
 
+  async cancelDisplayedNotificationsWithIds(ids: string[]) {
+    ids.forEach(id => this.shown.delete(id));
+  }
+
+  /** Android's name for the same call. */
+  cancelAllNotificationsWithIds(ids: string[]) {
+    return this.cancelDisplayedNotificationsWithIds(ids);
+  }
+
   async getInitialNotification() {
     return this.launchedBy && {notification: this.launchedBy};
   }

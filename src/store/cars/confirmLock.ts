@@ -5,7 +5,7 @@ import {callServer} from '../connection/callServer';
 import {follow} from '../follow';
 import type {State} from '../slices';
 import {wait} from '../timing';
-import type {AppStore, AppThunk} from '../types';
+import type {AppContext, AppStore, AppThunk} from '../types';
 import {selectVehicle} from '../vehicles/selectors';
 import {phoneLeft, statusHeard, type Car} from './carsSlice';
 import {selectCar} from './selectors';
@@ -77,16 +77,21 @@ export const confirmLock =
     }
   };
 
-const selectOutdatedWarning = (state: State) =>
-  state.notices.find(
-    ({id, target: {vehicleId}}) =>
-      id === warningId(vehicleId) && selectCar(state, vehicleId).state?.locked,
-  );
+/** Joined, so that only a lock or an unlock changes it. */
+const selectLockedIds = (state: State) =>
+  Object.keys(state.cars)
+    .filter(id => selectCar(state, id).state?.locked)
+    .join();
 
-/** Takes the warning's banner down once the car says that it is locked. */
-export const withdrawLockWarnings = (store: AppStore): Stop =>
-  follow(store, selectOutdatedWarning, warning => {
-    if (warning) {
-      store.dispatch(noticeDismissed(warning.id));
+/** Takes the warning down, banner or notification, once the car says that it is locked. */
+export const withdrawLockWarnings = (
+  store: AppStore,
+  {services: {crashes, notifier}}: AppContext,
+): Stop =>
+  follow(store, selectLockedIds, locked => {
+    if (locked) {
+      const ids = locked.split(',').map(warningId);
+      ids.forEach(id => store.dispatch(noticeDismissed(id)));
+      notifier.clear(ids).catch(error => crashes.capture(error));
     }
   });
