@@ -7,7 +7,7 @@ import {storeIsolated} from './storeIsolated';
 
 /** A batch goes once it is this old, or this full. */
 const GATHER_MS = 50;
-const BATCH_REPORTS = 500;
+const BATCH_REPORTS = 250;
 const MAX_BATCH_REPORTS = 2000;
 /** Batches in the database at once. */
 const LANES = 3;
