@@ -1,6 +1,5 @@
 export {createAccount} from './accounts/accounts';
 export {expireSessions} from './accounts/phones';
-export {findSession} from './accounts/sessions';
 export {closeContext, openContext, type Context} from './context';
 export {migrate} from './database/migrate';
 export {startServer, type Server} from './server';

@@ -10,7 +10,7 @@ const GROUPED = /^\d{1,3}([\s,.'’])\d{3}(\1\d{3})*$/;
 const tidyName = (cell: string) => cell.toLowerCase().replace(/[^a-z0-9]/g, '');
 
 /** One row of numbers. Its errors name the line, the column and the value. */
-export class Row<Column extends string> {
+class Row<Column extends string> {
   constructor(
     private readonly line: number,
     private readonly cell: (column: Column) => string,

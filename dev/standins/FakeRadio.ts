@@ -6,7 +6,7 @@ import type {Antenna} from '../car/Antenna';
 import {FakeRadioLink, type Air} from './FakeRadioLink';
 import {Observable} from './Observable';
 
-export const RANGE_M = 30;
+const RANGE_M = 30;
 const START_DISTANCE_M = 8;
 const ADVERTISING_MS = 250;
 /** What iOS gives when it has no reading. */
@@ -19,7 +19,7 @@ export interface RssiRow {
 }
 
 /** Log-distance path loss: the default thresholds fall at about 2.5 m and 16 m. */
-export const rssiAt = (metres: number): number =>
+const rssiAt = (metres: number): number =>
   Math.round(-55 - 25 * Math.log10(Math.max(0.3, metres)));
 
 /** One phone's Bluetooth, and the air between it and the simulated cars. */

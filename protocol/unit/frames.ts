@@ -16,7 +16,7 @@ import {
 } from './layout';
 import {snapshotField} from './snapshotField';
 
-export const FRAME_VERSION = 1;
+const FRAME_VERSION = 1;
 export const PHONE_NONCE_BYTES = 16;
 export const NONCE_SALT_BYTES = 8;
 
