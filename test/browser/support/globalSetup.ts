@@ -3,8 +3,8 @@ import {buildPreview} from './buildPreview';
 import {findChromium} from './chromium';
 
 /** Builds the preview once, for every test file to serve. */
-export default function globalSetup() {
-  requireDatabase();
+export default async function globalSetup() {
+  await requireDatabase();
   try {
     findChromium();
   } catch (error) {
