@@ -32,7 +32,7 @@ it('leaves out a wild fix, at the start or on the way', async () => {
     [wild, north(0, 80), north(1, 80), wild, north(3, 80)],
     5,
   );
-  expect(end.distanceM).toBe(334);
+  expect(end.distanceM).toBe(333);
   expect(lats()).toEqual([48, 48.001, 48.003]);
 });
 
@@ -135,6 +135,6 @@ it('does not count the way from a place that it remembers and cannot have come f
     })),
   );
   await bench.wait(0);
-  expect(bench.reportsOf('trip_end')).toMatchObject([{distanceM: 2224}]);
+  expect(bench.reportsOf('trip_end')).toMatchObject([{distanceM: 2223}]);
   expect(lats()[0]).toBe(39);
 });

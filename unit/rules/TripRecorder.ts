@@ -104,5 +104,5 @@ export class TripRecorder {
 
 const totalsOf = (open: OpenTrip): OpenTrip => ({
   ...open,
-  distanceM: Math.round(open.distanceM),
+  distanceM: Math.floor(open.distanceM),
 });
