@@ -1,7 +1,5 @@
 import {
-  isLiveDeadline,
-  isSignedProof,
-  phoneSecret,
+  faultOfProof,
   type KeyProof,
   type ProofAction,
   type ProofFault,
@@ -19,17 +17,16 @@ export function proofFault(
 ): ProofFault {
   const {clock, crypto} = backend;
   const key = liveKeysOf(vehicle).find(({keyId}) => keyId === proof.keyId);
-  const unit = identityOf(unitOf(backend, vehicle));
-  const secret = phoneSecret(crypto, unit, proof.keyId);
-  const subject = {vehicleId: vehicle.facts.id, action};
-  if (!key || !isSignedProof(crypto, secret, proof, subject)) {
+  if (!key) {
     return 'key_not_recognised';
   }
-  if (!isLiveDeadline(proof.expiresAt, clock.now())) {
-    return 'proof_expired';
+  const unit = identityOf(unitOf(backend, vehicle));
+  const claim = {...proof, vehicleId: vehicle.facts.id, action};
+  const fault = faultOfProof(crypto, unit, claim, clock.now());
+  if (!fault) {
+    key.lastUsedAt = clock.now();
   }
-  key.lastUsedAt = clock.now();
-  return null;
+  return fault;
 }
 
 export function requireProof(...claim: Parameters<typeof proofFault>): void {

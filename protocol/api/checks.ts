@@ -7,9 +7,12 @@ import {
 } from '../model/vehicle';
 import type {CheckedInputOf} from './endpoints';
 import {ApiError} from './errors';
-import {isLiveDeadline, type KeyProof, type ProofAction} from './proof';
-
-export type ProofFault = 'key_not_recognised' | 'proof_expired' | null;
+import {
+  isLiveDeadline,
+  type KeyProof,
+  type ProofAction,
+  type ProofFault,
+} from './proof';
 
 /** Why the server itself will not send a command, if it will not. */
 export async function objectionTo(

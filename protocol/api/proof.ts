@@ -2,7 +2,8 @@ import * as z from 'zod';
 import {textToBytes, toBase64} from '../bytes';
 import {COMMAND_TIMEOUT_MS, type CommandType} from '../model/command';
 import {shortIdSchema, timeSchema} from '../model/fields';
-import type {Crypto} from '../primitives';
+import type {Crypto, FactoryCrypto} from '../primitives';
+import {phoneSecret, type UnitIdentity} from '../unit/keys';
 
 /** A phone's word, under its vehicle key, that it wants one thing done soon. */
 export const keyProofSchema = z.object({
@@ -42,14 +43,22 @@ export function makeProof(
   return {keyId, expiresAt, mac: toBase64(crypto.hmacSha256(key, claim))};
 }
 
-/** Checks the signature alone: the caller checks that key and deadline are live. */
-export const isSignedProof = (
-  crypto: Crypto,
-  secret: Uint8Array,
-  proof: KeyProof,
-  subject: Pick<ProofClaim, 'vehicleId' | 'action'>,
-): boolean =>
-  crypto.equal(
-    textToBytes(proof.mac),
-    textToBytes(makeProof(crypto, secret, {...proof, ...subject}).mac),
+export type ProofFault = 'key_not_recognised' | 'proof_expired' | null;
+
+/** Null when the key that a proof names signed this action in time. The caller checks that the key is live. */
+export function faultOfProof(
+  crypto: FactoryCrypto,
+  unit: UnitIdentity,
+  proof: KeyProof & ProofClaim,
+  now: number,
+): ProofFault {
+  const {mac} = makeProof(
+    crypto,
+    phoneSecret(crypto, unit, proof.keyId),
+    proof,
   );
+  if (!crypto.equal(textToBytes(proof.mac), textToBytes(mac))) {
+    return 'key_not_recognised';
+  }
+  return isLiveDeadline(proof.expiresAt, now) ? null : 'proof_expired';
+}

@@ -1,8 +1,6 @@
 import {
   ApiError,
-  isLiveDeadline,
-  isSignedProof,
-  phoneSecret,
+  faultOfProof,
   type KeyProof,
   type ProofAction,
   type ProofFault,
@@ -36,12 +34,14 @@ export async function checkProof(
   }
   const {serial, epoch, sealedSecrets, lastUsedAt} = key;
   const unit = {...openSecrets(secrets, serial, sealedSecrets), epoch};
-  const secret = phoneSecret(nodeCrypto, unit, proof.keyId);
-  if (!isSignedProof(nodeCrypto, secret, proof, {vehicleId, action})) {
-    return 'key_not_recognised';
-  }
-  if (!isLiveDeadline(proof.expiresAt, now)) {
-    return 'proof_expired';
+  const fault = faultOfProof(
+    nodeCrypto,
+    unit,
+    {...proof, vehicleId, action},
+    now,
+  );
+  if (fault) {
+    return fault;
   }
   if (now - (lastUsedAt?.getTime() ?? 0) > LAST_USE_STEP_MS) {
     await db
