@@ -12,3 +12,14 @@ export const COOLDOWN_MS = 20_000;
 export const LINK_PING_MS = 25_000;
 /** Either end drops a link that has been silent for this long. */
 export const LINK_SILENCE_MS = 60_000;
+
+const FIRST_RETRY_MS = 2000;
+const LONGEST_RETRY_MS = 16_000;
+
+/**
+ * How long a unit waits to reconnect, after so many tries in vain. `random`, from
+ * 0 to 1, keeps a fleet from returning to a restarted server all at once.
+ */
+export const reconnectDelayMs = (retries: number, random: number): number =>
+  Math.min(FIRST_RETRY_MS * 2 ** retries, LONGEST_RETRY_MS) *
+  (0.1 + 0.9 * random);

@@ -7,6 +7,7 @@ import {
   MAX_REPORTS_PER_MESSAGE,
   needsKey,
   parseServerMessage,
+  reconnectDelayMs,
   Timer,
   toBase64,
   type Refusal,
@@ -16,8 +17,6 @@ import {
 import type {Controller} from '../Controller';
 import type {Connection} from '../Hardware';
 
-const FIRST_RETRY_MS = 2000;
-const LONGEST_RETRY_MS = 16_000;
 const RESEND_MS = 15_000;
 
 type CommandMessage = Extract<ServerMessage, {type: 'command'}>;
@@ -32,7 +31,7 @@ export class ServerLink {
   private readonly resend;
   private connection: Connection<string> | null = null;
   private welcomed = false;
-  private retryMs = FIRST_RETRY_MS;
+  private retries = 0;
 
   constructor(private readonly unit: Controller) {
     this.clock = unit.hardware.clock;
@@ -69,12 +68,11 @@ export class ServerLink {
     this.connection = null;
     this.welcomed = false;
     [this.silence, this.ping, this.resend].forEach(timer => timer.stop());
-    // A random share of the wait, so that a fleet does not return to a restarted server at once.
     const [high = 0, low = 0] = this.unit.hardware.crypto.randomBytes(2);
     this.reconnect.start(
-      this.retryMs * (0.1 + (0.9 * (high * 256 + low)) / 65_536),
+      reconnectDelayMs(this.retries, (high * 256 + low) / 65_536),
     );
-    this.retryMs = Math.min(2 * this.retryMs, LONGEST_RETRY_MS);
+    this.retries += 1;
   }
 
   private onMessage(message: ServerMessage): void {
@@ -101,7 +99,7 @@ export class ServerLink {
           configuration.offer(fromBase64(message.sealedConfig));
         }
         this.welcomed = true;
-        this.retryMs = FIRST_RETRY_MS;
+        this.retries = 0;
         this.ping.start(LINK_PING_MS);
         this.sendState();
         return this.sendReports();
