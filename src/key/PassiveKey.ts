@@ -5,7 +5,6 @@ import {
   HEARTBEAT_MS,
   type CommandType,
   type Nonce,
-  type Snapshot,
   type Whereabouts,
 } from '@fobless/protocol';
 import type {BluetoothChannel} from './BluetoothChannel';
@@ -29,7 +28,6 @@ interface PassiveHandlers {
 /** Runs the proximity engine on the unit's heartbeat, and tells the unit what it decides. */
 export class PassiveKey {
   private readonly engine = new ProximityEngine();
-  private car: Snapshot | null = null;
   private unanswered: Nonce | null = null;
   private told: {whereabouts: Whereabouts; at: number} = {
     whereabouts: 'unsure',
@@ -50,7 +48,6 @@ export class PassiveKey {
       this.handlers.settings().passiveEntry ?? this.engine.thresholds;
     this.engine.onContact(now);
     if ('state' in frame) {
-      this.car = frame.state;
       this.engine.onCar(frame.state, now);
     }
     this.unanswered = frame.nonce;
@@ -138,12 +135,11 @@ export class PassiveKey {
   }
 
   private noteTold(whereabouts: Whereabouts, at: number): void {
-    const {car} = this;
     const left =
       this.told.whereabouts === 'here' &&
       (whereabouts === 'around' || whereabouts === 'gone');
     this.told = {whereabouts, at};
-    if (left && car && !car.locked && !car.ignitionOn) {
+    if (left && this.engine.carNeedsLock) {
       this.handlers.onLeft();
     }
   }

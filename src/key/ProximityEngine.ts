@@ -134,6 +134,10 @@ export class ProximityEngine {
     );
   }
 
+  get carNeedsLock(): boolean {
+    return this.car !== null && !this.car.locked && !this.car.ignitionOn;
+  }
+
   private get still(): boolean {
     return (this.stillForMs ?? 0) >= STILL_MS;
   }
